@@ -1,0 +1,2 @@
+/** Why a ride file is refused. */
+export type FileErrorKind = 'fileTooLarge' | 'fileNotRecognized';
