@@ -1,0 +1,141 @@
+/** The wire format of the backend, shared by the app and the server; see docs/api.md. */
+import { z } from 'zod';
+
+import { isValidCellId } from './grid';
+
+export const MAX_SEGMENT_COUNT = 1_000;
+export const MAX_REQUEST_BYTES = 1024 * 1024;
+/** The limits for one cell in one hour. */
+export const MAX_OVERTAKE_COUNT = 500;
+export const MAX_FALL_COUNT = 20;
+export const MAX_TEXT_ANSWER_LENGTH = 2_000;
+
+export const IDEMPOTENCY_KEY_HEADER = 'Idempotency-Key';
+
+/** A UUID fits, and so does any other random token of letters, digits, `-` and `_`. */
+export const idempotencyKeySchema = z
+  .string()
+  .regex(/^[\w-]{1,128}$/, 'must be 1 to 128 letters, digits, hyphens or underscores');
+
+export const emailSchema = z.email().max(254);
+
+/** An earlier hour comes from a recorder whose clock was never set. */
+const EARLIEST_HOUR_BUCKET = '2010-01-01T00:00:00Z';
+
+const hourBucketSchema = z.iso
+  .datetime({ abort: true, error: 'must be an ISO 8601 time in UTC' })
+  .regex(/T\d\d:00:00(\.0+)?Z$/, 'must be a whole hour')
+  .refine(
+    (hourBucket) => Date.parse(hourBucket) >= Date.parse(EARLIEST_HOUR_BUCKET),
+    `must not lie before ${EARLIEST_HOUR_BUCKET}`,
+  );
+
+/** Every rule of a segment except the one that needs a clock; see `createSegmentSchema`. */
+export const segmentSchema = z
+  .strictObject({
+    cellId: z.string().refine(isValidCellId, 'must be a 100 m cell of the EPSG:3035 grid'),
+    hourBucket: hourBucketSchema,
+    closeCount: z.int().min(0).max(MAX_OVERTAKE_COUNT),
+    overtakeCount: z.int().min(0).max(MAX_OVERTAKE_COUNT),
+    fallCount: z.int().min(0).max(MAX_FALL_COUNT),
+  })
+  .refine(({ closeCount, overtakeCount }) => closeCount <= overtakeCount, {
+    path: ['closeCount'],
+    error: 'must not exceed overtakeCount',
+  })
+  .refine(({ overtakeCount, fallCount }) => overtakeCount !== 0 || fallCount !== 0, {
+    path: ['overtakeCount'],
+    error: 'must be at least 1 when fallCount is 0',
+  });
+
+export type Segment = z.infer<typeof segmentSchema>;
+
+export function isFutureHour(hourBucket: string, now: number): boolean {
+  return Date.parse(hourBucket) > now;
+}
+
+/** `segmentSchema` plus the future-hour rule. `getNow` returns epoch milliseconds. */
+export function createSegmentSchema(getNow: () => number): z.ZodType<Segment, Segment> {
+  return segmentSchema.refine(({ hourBucket }) => !isFutureHour(hourBucket, getNow()), {
+    path: ['hourBucket'],
+    error: 'must not lie in the future',
+  });
+}
+
+/** The body of `POST /segments`. */
+export function createSegmentListSchema(getNow: () => number): z.ZodType<Segment[], Segment[]> {
+  return z.array(createSegmentSchema(getNow)).min(1).max(MAX_SEGMENT_COUNT);
+}
+
+export const surveyQuestionSchema = z.object({
+  id: z.string().min(1),
+  text: z.string().min(1),
+  kind: z.enum(['single', 'multi', 'text']),
+  /** Empty for a text question. An answer repeats the text of an option. */
+  options: z.array(z.string()),
+});
+
+export const surveySchema = z.object({
+  id: z.string().min(1),
+  title: z.string().min(1),
+  questions: z.array(surveyQuestionSchema).min(1),
+  closesAt: z.iso.datetime(),
+});
+
+/** The response of `GET /surveys`. */
+export const surveyListSchema = z.array(surveySchema);
+
+/** Keyed by question id. A skipped question has no entry. */
+export const surveyAnswersSchema = z.record(z.string(), z.union([z.string(), z.array(z.string())]));
+
+/** The body of `POST /surveys/{id}/answers`. */
+export const answerSubmissionSchema = z.strictObject({
+  answers: surveyAnswersSchema,
+  contactEmail: emailSchema.optional(),
+});
+
+export type SurveyQuestion = z.infer<typeof surveyQuestionSchema>;
+export type Survey = z.infer<typeof surveySchema>;
+export type SurveyAnswers = z.infer<typeof surveyAnswersSchema>;
+export type AnswerSubmission = z.infer<typeof answerSubmissionSchema>;
+
+export interface AnswerIssue {
+  /** Null when the issue concerns the answers as a whole. */
+  questionId: string | null;
+  /** For developers, not for screens. */
+  message: string;
+}
+
+export function hasUniqueValues(values: readonly string[]): boolean {
+  return new Set(values).size === values.length;
+}
+
+function createAnswerSchema({ kind, options }: SurveyQuestion): z.ZodType {
+  switch (kind) {
+    case 'single':
+      return z.enum(options);
+    case 'multi':
+      return z.array(z.enum(options)).min(1).refine(hasUniqueValues, 'must not repeat an option');
+    case 'text':
+      return z.string().trim().min(1).max(MAX_TEXT_ANSWER_LENGTH);
+  }
+}
+
+/** Returns the issues of `answers`, or an empty list. Any question may be skipped, but not all. */
+export function validateAnswers(
+  questions: SurveyQuestion[],
+  answers: SurveyAnswers,
+): AnswerIssue[] {
+  const entries = Object.entries(answers);
+  if (entries.length === 0) {
+    return [{ questionId: null, message: 'must answer at least one question' }];
+  }
+  return entries.flatMap(([questionId, answer]) => {
+    const question = questions.find(({ id }) => id === questionId);
+    if (question === undefined) {
+      return [{ questionId, message: 'is not a question of this survey' }];
+    }
+    const issue = createAnswerSchema(question).safeParse(answer).error?.issues[0];
+    return issue === undefined ? [] : [{ questionId, message: issue.message }];
+  });
+}
