@@ -1,7 +1,7 @@
 /** The wire format of the backend, shared by the app and the server; see docs/api.md. */
 import { z } from 'zod';
 
-import { isValidCellId } from './grid';
+import { CELL_ID_PATTERN, isValidCellId } from './grid';
 
 export const MAX_SEGMENT_COUNT = 1_000;
 export const MAX_REQUEST_BYTES = 1024 * 1024;
@@ -33,7 +33,10 @@ const hourBucketSchema = z.iso
 /** Every rule of a segment except the one that needs a clock; see `createSegmentSchema`. */
 export const segmentSchema = z
   .strictObject({
-    cellId: z.string().refine(isValidCellId, 'must be a 100 m cell of the EPSG:3035 grid'),
+    cellId: z
+      .string()
+      .regex(CELL_ID_PATTERN, 'must have the form CRS3035RES100mN3139200E4486300')
+      .refine(isValidCellId, 'must lie in the area of the EPSG:3035 grid'),
     hourBucket: hourBucketSchema,
     closeCount: z.int().min(0).max(MAX_OVERTAKE_COUNT),
     overtakeCount: z.int().min(0).max(MAX_OVERTAKE_COUNT),
@@ -115,9 +118,16 @@ function createAnswerSchema({ kind, options }: SurveyQuestion): z.ZodType {
     case 'single':
       return z.enum(options);
     case 'multi':
-      return z.array(z.enum(options)).min(1).refine(hasUniqueValues, 'must not repeat an option');
+      return z
+        .array(z.string())
+        .min(1)
+        .refine(hasUniqueValues, 'must not repeat an option')
+        .refine(
+          (choices) => choices.every((choice) => options.includes(choice)),
+          'must contain only options of the question',
+        );
     case 'text':
-      return z.string().trim().min(1).max(MAX_TEXT_ANSWER_LENGTH);
+      return z.string().max(MAX_TEXT_ANSWER_LENGTH).regex(/\S/, 'must not be blank');
   }
 }
 
