@@ -3,6 +3,7 @@ import type { Device } from './types';
 
 export const MAX_DEVICE_NAME_LENGTH = 40;
 
+const THRESHOLD_STEP_CM = 5;
 const LOW_BATTERY_PCT = 20;
 const STRONG_SIGNAL_DBM = -65;
 const FAIR_SIGNAL_DBM = -82;
@@ -20,6 +21,13 @@ export function isValidThreshold(thresholdCm: number): boolean {
     thresholdCm >= MIN_THRESHOLD_CM &&
     thresholdCm <= MAX_THRESHOLD_CM
   );
+}
+
+/** The next multiple of 5 cm in `direction`, within the unit's range. */
+export function stepThreshold(thresholdCm: number, direction: 1 | -1): number {
+  const roundToStep = direction > 0 ? Math.floor : Math.ceil;
+  const nextCm = (roundToStep(thresholdCm / THRESHOLD_STEP_CM) + direction) * THRESHOLD_STEP_CM;
+  return Math.min(MAX_THRESHOLD_CM, Math.max(MIN_THRESHOLD_CM, nextCm));
 }
 
 /** The threshold that the rider chose last, whether or not the unit has it yet. */

@@ -21,6 +21,7 @@ import type { ServiceContext } from '../serviceContext';
 import type { DiscoveredUnit, UnitInfo, UnitLink, UnitLinkFactory } from '../unit/types';
 import { createRadioScheduler } from './radioScheduler';
 
+export type { DeviceRideCounts };
 export type ThresholdOutcome = 'written' | 'pending';
 
 export interface DeviceService {

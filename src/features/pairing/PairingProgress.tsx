@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { ListGroup } from '../../components/ui';
+import type { DiscoveredUnit } from '../../hooks/usePairing';
+import { DiscoveredUnitItem } from './DiscoveredUnitItem';
+import { PairingHero } from './PairingHero';
+
+export function PairingProgress({ unit }: { unit: DiscoveredUnit }): ReactElement {
+  const { t } = useTranslation();
+  const name = unit.name ?? t('devices.pairing.unnamedUnit');
+  return (
+    <>
+      <PairingHero
+        title={t('devices.pairing.connecting', { name })}
+        activityHint={t('devices.pairing.connectingHint')}
+      />
+      <ListGroup>
+        <DiscoveredUnitItem unit={unit} />
+      </ListGroup>
+    </>
+  );
+}

@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Screen } from '../components/ui';
+import { PairingError } from '../features/pairing/PairingError';
+import { PairingIntro } from '../features/pairing/PairingIntro';
+import { PairingProgress } from '../features/pairing/PairingProgress';
+import { ScanResults } from '../features/pairing/ScanResults';
+import { usePairing } from '../hooks/usePairing';
+import { useSystem } from '../hooks/useSystem';
+import { useToasts } from '../hooks/useToasts';
+import type { ScreenProps } from '../navigation/routes';
+
+export function PairingScreen({ navigation }: ScreenProps<'Pairing'>): ReactElement {
+  const { t } = useTranslation();
+  const { showSuccess } = useToasts();
+  const system = useSystem();
+  const { state, startScan, pairUnit } = usePairing(({ name }) => {
+    system.playSuccessHaptic();
+    showSuccess(t('devices.pairing.paired', { name }));
+    navigation.popTo('Tabs', { screen: 'Devices' });
+  });
+
+  const footer = (
+    <>
+      {state.step === 'intro' && (
+        <Button label={t('devices.pairing.search')} icon="bluetooth" onPress={startScan} />
+      )}
+      {state.step === 'connecting' ? (
+        <Button label={t('common.cancel')} variant="secondary" onPress={startScan} />
+      ) : (
+        <Button label={t('devices.pairing.skip')} variant="text" onPress={navigation.goBack} />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={t('devices.pairing.title')} footer={footer}>
+      {state.step === 'intro' && <PairingIntro />}
+      {state.step === 'scanning' && <ScanResults units={state.units} onSelect={pairUnit} />}
+      {state.step === 'connecting' && <PairingProgress unit={state.unit} />}
+      {state.step === 'failed' && <PairingError error={state.error} onRetry={startScan} />}
+    </Screen>
+  );
+}
