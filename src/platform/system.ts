@@ -9,11 +9,13 @@ export interface CryptoProvider {
   createUuid(): string;
 }
 
+export type SettingsTarget = 'app' | 'bluetooth' | 'location' | 'wifi';
+
 export interface SystemClient {
   /** The phone's preferred ISO 639 language codes, best first. */
   getLanguageCodes(): string[];
   /** Opens the system settings page that is closest to `target`. */
-  openSettings(target: 'app' | 'bluetooth' | 'location' | 'wifi'): Promise<void>;
+  openSettings(target: SettingsTarget): Promise<void>;
   copyText(text: string): Promise<void>;
   playSuccessHaptic(): void;
   setKeepAwake(isEnabled: boolean): void;

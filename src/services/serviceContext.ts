@@ -1,7 +1,8 @@
 import type { i18n as I18n } from 'i18next';
 
 import { openDatabase, type Database } from '../database/database';
-import { createI18n } from '../i18n/createI18n';
+import type { Language } from '../domain/types';
+import { createFormatter, type Formatter } from '../i18n/formatter';
 import type { Platform } from '../platform';
 import { createUnitNetworkStore, type UnitNetworkStore } from '../stores/unitNetworkStore';
 import { createChangeNotifier, type ChangeNotifier } from './changeNotifier';
@@ -17,11 +18,12 @@ export interface ServiceContext {
   hasher: Hasher;
   unitNetwork: UnitNetworkStore;
   i18n: I18n;
+  formatters: Record<Language, Formatter>;
 }
 
 export async function createServiceContext(
   platform: Platform,
-  i18n: I18n = createI18n('en'),
+  i18n: I18n,
 ): Promise<ServiceContext> {
   return {
     platform,
@@ -31,5 +33,9 @@ export async function createServiceContext(
     hasher: createHasher(platform),
     unitNetwork: createUnitNetworkStore(),
     i18n,
+    formatters: {
+      en: createFormatter('en', i18n, platform.clock),
+      de: createFormatter('de', i18n, platform.clock),
+    },
   };
 }

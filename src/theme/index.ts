@@ -16,6 +16,7 @@ export const colors = {
   secondaryFill: '#E3E8F2',
   border: '#DCE3EF',
   borderStrong: '#C2CBDA',
+  controlOutline: '#8894A8',
   scrim: 'rgba(23, 32, 51, 0.72)',
   transparent: 'transparent',
 
@@ -50,7 +51,16 @@ export const typeScale = {
   caption: { fontSize: 12, lineHeight: 16 },
 } as const;
 
-export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, gutter: 20, xl: 24, xxl: 32 } as const;
+export const spacing = {
+  xxs: 2,
+  xs: 4,
+  sm: 8,
+  md: 12,
+  lg: 16,
+  gutter: 20,
+  xl: 24,
+  xxl: 32,
+} as const;
 
 export const radii = { control: 8, card: 12, sheet: 16, hero: 24, pill: 999 } as const;
 
@@ -63,6 +73,7 @@ export const sizes = {
   chip: 36,
   iconBadge: 36,
   iconSmall: 14,
+  iconMedium: 16,
   icon: 20,
   iconLarge: 24,
   thumbnail: 56,
@@ -81,3 +92,18 @@ export const motion = {
   scanMs: 2400,
   sheetSpring: { damping: 26, stiffness: 240, mass: 0.9, overshootClamping: true },
 } as const;
+
+/** The colours of pills, badges and notices by meaning. */
+export const tones = {
+  primary: { background: 'primaryTint', icon: 'primary', text: 'primary' },
+  neutral: { background: 'field', icon: 'textMuted', text: 'textMuted' },
+  success: { background: 'successTint', icon: 'success', text: 'successText' },
+  warning: { background: 'warningTint', icon: 'warningText', text: 'warningText' },
+  danger: { background: 'dangerTint', icon: 'danger', text: 'dangerText' },
+  fall: { background: 'fallMarker', icon: 'white', text: 'white' },
+} as const satisfies Record<string, Record<'background' | 'icon' | 'text', ColorName>>;
+
+export type Tone = keyof typeof tones;
+
+/** From this system font scale on, side-by-side layouts stack. */
+export const LARGE_FONT_SCALE = 1.4;

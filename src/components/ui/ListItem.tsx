@@ -1,0 +1,93 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { sizes, spacing, type Tone } from '../../theme';
+import { Icon, type IconName } from './Icon';
+import { IconBadge } from './IconBadge';
+import { Column } from './Layout';
+import { Touchable, type TouchableProps } from './Touchable';
+import { Typography } from './Typography';
+
+export interface ListItemProps extends Pick<
+  TouchableProps,
+  'role' | 'aria-checked' | 'aria-label'
+> {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** Replaces the icon badge. */
+  leading?: ReactNode;
+  /** Muted text before the chevron. */
+  value?: string;
+  /** Replaces the chevron. */
+  trailing?: ReactNode;
+  /** Below the subtitle: a progress bar, or pills. */
+  children?: ReactNode;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+  onPress?: () => void;
+}
+
+export function ListItem({
+  title,
+  subtitle,
+  icon,
+  tone,
+  leading,
+  value,
+  trailing,
+  children,
+  isDestructive = false,
+  isDisabled,
+  onPress,
+  ...accessibilityProps
+}: ListItemProps): ReactElement {
+  const hasChevron = onPress !== undefined && !isDestructive && trailing === undefined;
+  const content = (
+    <>
+      {leading ?? (icon && <IconBadge icon={icon} tone={isDestructive ? 'danger' : tone} />)}
+      <Column isFlexible gap="xxs">
+        <Typography color={isDestructive ? 'danger' : 'text'}>{title}</Typography>
+        {subtitle !== undefined && (
+          <Typography variant="label" color="textMuted">
+            {subtitle}
+          </Typography>
+        )}
+        {children}
+      </Column>
+      {value !== undefined && (
+        <Typography variant="label" color="textMuted" align="right" style={styles.value}>
+          {value}
+        </Typography>
+      )}
+      {trailing}
+      {hasChevron && <Icon name="chevron-forward" color="textMuted" />}
+    </>
+  );
+  if (!onPress) {
+    return <View style={styles.item}>{content}</View>;
+  }
+  return (
+    <Touchable
+      aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
+      {...accessibilityProps}
+      disabled={isDisabled}
+      onPress={() => onPress()}
+      style={styles.item}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.listItem,
+    paddingVertical: spacing.md,
+  },
+  value: { maxWidth: '40%' },
+});

@@ -1,0 +1,33 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  close: 'Close',
+  dismissSheet: 'Dismiss',
+  done: 'Done',
+  save: 'Save',
+  tryAgain: 'Try again',
+  openSettings: 'Open settings',
+  readManual: 'Read the manual',
+  loading: 'Loading',
+  dateUnknown: 'Date unknown',
+  percent: '{{value}}%',
+  eventTypes: { overtake: 'Overtake', close_overtake: 'Close overtake', fall: 'Fall detected' },
+  tabs: {
+    Rides: 'Rides',
+    Evidence: 'Evidence',
+    Share: 'Share',
+    Devices: 'Devices',
+    Settings: 'Settings',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you typed has not been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  crash: {
+    title: 'Leeway ran into a problem',
+    message: 'Your rides and evidence are still on this phone.',
+    restart: 'Restart Leeway',
+  },
+};
