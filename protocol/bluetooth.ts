@@ -9,6 +9,8 @@ const STANDARD_UUID_SUFFIX = '-0000-1000-8000-00805f9b34fb';
 
 export const UNIT_SERVICE_UUID = `b1ce0001${UNIT_UUID_SUFFIX}`;
 
+export const WPA2_PASSPHRASE_PATTERN = /^[\x20-\x7e]{8,63}$/;
+
 function getUnitAddress(prefix: string): CharacteristicAddress {
   return { serviceUuid: UNIT_SERVICE_UUID, characteristicUuid: `${prefix}${UNIT_UUID_SUFFIX}` };
 }

@@ -12,7 +12,10 @@ const longitudeSchema = z.number().min(-180).max(180);
 
 export const unitIdentitySchema = z.object({ serialNumber: z.string().min(1) });
 
-export const unitRideListSchema = z.array(z.object({ id: idSchema, startedAt: instantSchema }));
+/** Lenient, so that one malformed ride does not hide the others. `unitRideSchema` rejects it. */
+export const unitRideListSchema = z.array(
+  z.object({ id: z.string(), startedAt: instantSchema.catch(0) }),
+);
 
 const unitClipSchema = z.object({
   id: idSchema,
@@ -42,6 +45,23 @@ export const unitRideSchema = z.object({
     .max(MAX_ROUTE_POINT_COUNT),
   events: z.array(unitEventSchema).max(MAX_EVENT_COUNT),
 });
+
+const arraySchema = z.custom<unknown[]>(Array.isArray);
+const rideArraysSchema = z.object({ route: arraySchema, events: arraySchema });
+const oversizedClipEventSchema = z.object({
+  clip: z.object({ sizeBytes: z.number().gt(MAX_CLIP_BYTES) }),
+});
+
+/** Tells a ride past the protocol's limits from a malformed one, without reading its route. */
+export function exceedsRideLimits(json: unknown): boolean {
+  const ride = rideArraysSchema.safeParse(json).data;
+  return (
+    ride !== undefined &&
+    (ride.route.length > MAX_ROUTE_POINT_COUNT ||
+      ride.events.length > MAX_EVENT_COUNT ||
+      ride.events.some((event) => oversizedClipEventSchema.safeParse(event).success))
+  );
+}
 
 export type UnitRideListEntry = z.infer<typeof unitRideListSchema>[number];
 export type UnitClip = z.infer<typeof unitClipSchema>;

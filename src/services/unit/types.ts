@@ -21,6 +21,8 @@ export interface ClipChunk {
   totalBytes: number;
 }
 
+export type JoinMethod = 'automatic' | 'manual';
+
 /** One session with one unit. Aborting the session's signal rejects calls with `cancelled`. */
 export interface UnitLink {
   /**
@@ -33,10 +35,24 @@ export interface UnitLink {
   writeThreshold(thresholdCm: number): Promise<void>;
   /** Starts the unit's access point and joins it. */
   joinWifi(ssid: string, password: string): Promise<void>;
+  /** Starts the unit's access point for a rider who joins it in the system settings. */
+  startAccessPoint(ssid: string): Promise<void>;
+  /** One request for the unit's identity. Rejects with `wrongUnit` when another unit answers. */
+  isReachable(serialNumber: string): Promise<boolean>;
+  /**
+   * Repeats `isReachable` until it is true. Rejects with `localNetworkDenied` when the unit stays
+   * silent after an automatic join, and with `wifiJoinFailed` when no manual join happens.
+   */
+  waitUntilReachable(serialNumber: string, joinMethod: JoinMethod): Promise<void>;
   listRides(): Promise<UnitRideListEntry[]>;
+  /** Rejects with `overwrittenOnUnit`, `rideMalformed` or `rideTooLarge` for an unusable ride. */
   fetchRide(deviceRideId: string): Promise<UnitRide>;
-  /** Fetches one bounded range that starts at `fromByte`. */
-  fetchClip(deviceClipId: string, fromByte: number): Promise<ClipChunk>;
+  /** Fetches one bounded range that starts at `fromByte`. `onBytes` reports each received part. */
+  fetchClip(
+    deviceClipId: string,
+    fromByte: number,
+    onBytes?: (byteCount: number) => void,
+  ): Promise<ClipChunk>;
   /** Stops the access point and restores normal networking. Never rejects. */
   rejoinNormal(): Promise<void>;
   /** Never rejects. */
