@@ -1,4 +1,7 @@
-/** `device_id` is not a foreign key, because rides outlive a forgotten device. */
+/**
+ * `device_id` is not a foreign key, because rides outlive a forgotten device. `drawn_lines` stands
+ * before `points`, so that reading it does not page in the full route.
+ */
 export const CREATE_RIDES = `
   CREATE TABLE rides (
     id TEXT PRIMARY KEY,
@@ -20,9 +23,15 @@ export const CREATE_RIDES = `
     min_gap_cm INTEGER,
     imported_at INTEGER NOT NULL,
     was_shared INTEGER NOT NULL DEFAULT 0,
+    worst_incident TEXT,
     thumbnail TEXT NOT NULL,
+    sort_at INTEGER GENERATED ALWAYS AS (coalesce(started_at, ended_at, imported_at)),
+    local_day INTEGER GENERATED ALWAYS AS ((started_at + utc_offset_minutes * 60000) / 86400000),
     UNIQUE (device_id, device_ride_id)
   );
+  CREATE INDEX rides_by_time ON rides (sort_at, id);
+  CREATE INDEX rides_with_incidents_by_time ON rides (sort_at, id)
+    WHERE close_overtake_count + fall_count > 0;
 
   CREATE TABLE routes (
     ride_id TEXT PRIMARY KEY REFERENCES rides (id) ON DELETE CASCADE,
@@ -43,6 +52,10 @@ export const CREATE_RIDES = `
     is_excluded INTEGER NOT NULL DEFAULT 0,
     UNIQUE (ride_id, sequence)
   );
+  CREATE INDEX counted_overtakes_by_gap ON events (gap_cm, type, at)
+    WHERE type <> 'fall' AND NOT is_excluded;
+  CREATE INDEX counted_close_overtakes ON events (gap_cm, at, lat, lon, id)
+    WHERE type = 'close_overtake' AND NOT is_excluded;
 
   CREATE TABLE clips (
     id TEXT PRIMARY KEY,
