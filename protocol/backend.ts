@@ -19,16 +19,13 @@ export const idempotencyKeySchema = z
 
 export const emailSchema = z.email().max(254);
 
-/** An earlier hour comes from a recorder whose clock was never set. */
-const EARLIEST_HOUR_BUCKET = '2010-01-01T00:00:00Z';
+/** An earlier hour comes from a recorder whose clock was never set. ISO times sort as strings. */
+const EARLIEST_DATE = '2010-01-01';
 
 const hourBucketSchema = z.iso
   .datetime({ abort: true, error: 'must be an ISO 8601 time in UTC' })
   .regex(/T\d\d:00:00(\.0+)?Z$/, 'must be a whole hour')
-  .refine(
-    (hourBucket) => Date.parse(hourBucket) >= Date.parse(EARLIEST_HOUR_BUCKET),
-    `must not lie before ${EARLIEST_HOUR_BUCKET}`,
-  );
+  .refine((hourBucket) => hourBucket >= EARLIEST_DATE, `must not lie before ${EARLIEST_DATE}`);
 
 /** Every rule of a segment except the one that needs a clock; see `createSegmentSchema`. */
 export const segmentSchema = z

@@ -4,6 +4,9 @@ import { z } from 'zod';
 import { hasUniqueValues, type Survey, surveyQuestionSchema } from '../protocol/backend';
 import { InvalidInputError, parseInput } from './validation';
 
+export const MAX_QUESTION_COUNT = 50;
+export const MAX_OPTION_COUNT = 30;
+
 /** The id of a survey or a question. */
 export const identifierSchema = z
   .string()
@@ -21,7 +24,7 @@ const questionDefinitionSchema = z
     kind: surveyQuestionSchema.shape.kind,
     options: z
       .array(labelSchema)
-      .max(30)
+      .max(MAX_OPTION_COUNT)
       .refine(hasUniqueValues, 'must not repeat an option')
       .default([]),
   })
@@ -36,7 +39,7 @@ const surveyDefinitionSchema = z.strictObject({
   questions: z
     .array(questionDefinitionSchema)
     .min(1)
-    .max(50)
+    .max(MAX_QUESTION_COUNT)
     .refine(
       (questions) => hasUniqueValues(questions.map(({ id }) => id)),
       'must not repeat a question id',

@@ -43,6 +43,14 @@ describe('create-survey', () => {
     assert.deepEqual(await findSurvey(testApp.database, 'new'), { ...SURVEY, id: 'new' });
   });
 
+  it('names a file that is not JSON', async () => {
+    await writeFile(getPath('survey.json'), '{');
+    await assert.rejects(
+      createSurvey(testApp.database, getPath('survey.json')),
+      /survey\.json: must be JSON/,
+    );
+  });
+
   it('does not replace a survey with the same id', async () => {
     await assert.rejects(createFromFile({ id: SURVEY.id, title: 'Other' }), /already exists/);
     assert.deepEqual(await findSurvey(testApp.database, SURVEY.id), SURVEY);

@@ -88,6 +88,7 @@ describe('POST /surveys/{id}/answers', () => {
     ['an empty list', { answers: { problems: [] } }, 'body.answers.problems'],
     ['blank text', { answers: { comment: ' ' } }, 'body.answers.comment'],
     ['2,001 characters', { answers: { comment: 'x'.repeat(2_001) } }, 'body.answers.comment'],
+    ['1,501 values', { answers: { problems: Array(1_501).fill(0) } }, 'body.answers'],
     ['a number', { answers: { comment: 5 } }, 'body.answers.comment'],
     ['a malformed address', { answers, contactEmail: 'rider' }, 'body.contactEmail'],
     ['an extra field', { answers, deviceId: 'unit-1' }, 'body.deviceId'],

@@ -19,9 +19,17 @@ async function getSurvey(database: Database, surveyId: string): Promise<Survey> 
   return survey;
 }
 
+async function readJsonFile(filePath: string): Promise<unknown> {
+  const text = new TextDecoder().decode(await readFile(filePath));
+  try {
+    return JSON.parse(text);
+  } catch (error) {
+    throw new InvalidInputError(filePath, `must be JSON (${String(error)})`);
+  }
+}
+
 export async function createSurvey(database: Database, filePath: string): Promise<Survey> {
-  const definition: unknown = JSON.parse(await readFile(filePath, 'utf8'));
-  const survey = parseSurveyDefinition(definition, Date.now());
+  const survey = parseSurveyDefinition(await readJsonFile(filePath), Date.now());
   if (!(await insertSurvey(database, survey))) {
     throw new InvalidInputError('survey.id', `a survey with the id ${survey.id} already exists`);
   }

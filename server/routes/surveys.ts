@@ -1,3 +1,4 @@
+import type { FastifyRequest } from 'fastify';
 import type { FastifyPluginAsyncZod } from 'fastify-type-provider-zod';
 import { z } from 'zod';
 
@@ -12,7 +13,7 @@ import { hashIdempotencyKey, hasIdempotencyKey } from '../database/idempotencyKe
 import { addSubmission } from '../database/surveyAnswers';
 import { findSurvey, listOpenSurveys } from '../database/surveys';
 import { describeError } from '../http/errors';
-import { identifierSchema } from '../surveyDefinition';
+import { identifierSchema, MAX_OPTION_COUNT, MAX_QUESTION_COUNT } from '../surveyDefinition';
 import { InvalidInputError } from '../validation';
 import {
   idempotencyHeadersSchema,
@@ -20,6 +21,21 @@ import {
   type RouteOptions,
   WRITE_RESPONSES,
 } from './shared';
+
+const MAX_ANSWER_VALUE_COUNT = MAX_QUESTION_COUNT * MAX_OPTION_COUNT;
+
+const uncheckedAnswersSchema = z.object({ answers: z.record(z.string(), z.unknown()) });
+
+/** zod creates an issue for every invalid value, which blocks the process for 1 MB of them. */
+async function rejectOversizedAnswers({ body }: FastifyRequest): Promise<void> {
+  const answers = uncheckedAnswersSchema.safeParse(body).data?.answers ?? {};
+  if (Object.values(answers).flat().length > MAX_ANSWER_VALUE_COUNT) {
+    throw new InvalidInputError(
+      'body.answers',
+      `must have at most ${MAX_ANSWER_VALUE_COUNT} values`,
+    );
+  }
+}
 
 function assertAnswersFit(survey: Survey, answers: SurveyAnswers): void {
   const [issue] = validateAnswers(survey.questions, answers);
@@ -51,6 +67,7 @@ export const surveyRoutes: FastifyPluginAsyncZod<RouteOptions> = async (
   app.post(
     '/surveys/:id/answers',
     {
+      preValidation: rejectOversizedAnswers,
       schema: {
         operationId: 'submitAnswers',
         summary: 'Answer a survey',

@@ -15,11 +15,11 @@ export interface ThrowawayDatabase extends Database {
 }
 
 function getDatabaseUrl(name: string): string {
-  const { DATABASE_URL } = process.env;
-  if (!DATABASE_URL) {
+  const databaseUrl = process.env.DATABASE_URL;
+  if (!databaseUrl) {
     throw new Error('DATABASE_URL is not set');
   }
-  return replaceDatabaseName(DATABASE_URL, name);
+  return replaceDatabaseName(databaseUrl, name);
 }
 
 /** Uses the `postgres` database, so the one that DATABASE_URL names need not exist. */
