@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Notice, Sheet } from '../../components/ui';
+import { useExportRide } from '../../hooks/useRideExport';
+import { ExportActions } from './ExportActions';
+
+interface RideExportSheetProps {
+  rideId: string;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function RideExportSheet({ rideId, isOpen, onClose }: RideExportSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const mutation = useExportRide(rideId, onClose);
+
+  function handleClose(): void {
+    mutation.reset();
+    onClose();
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={handleClose}
+      isDismissible={!mutation.isPending}
+      title={t('rideFiles.export.ride.title')}
+      message={t('rideFiles.export.ride.message')}
+    >
+      <Notice tone="warning" icon="location-outline" message={t('rideFiles.export.ride.warning')} />
+      <ExportActions mutation={mutation} />
+    </Sheet>
+  );
+}
