@@ -42,7 +42,11 @@ module.exports = {
       displayName: 'node',
       testEnvironment: 'node',
       testMatch: ['<rootDir>/{src,protocol,plugins,dev}/**/__tests__/**/*.test.ts'],
-      testPathIgnorePatterns: ['/node_modules/', '<rootDir>/src/adapters/'],
+      testPathIgnorePatterns: [
+        '/node_modules/',
+        '<rootDir>/src/adapters/',
+        '<rootDir>/dev/backend/',
+      ],
     },
     createPhoneProject('ios'),
     createPhoneProject('android'),

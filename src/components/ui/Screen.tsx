@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, sizes, spacing } from '../../theme';
 import { FocusedStatusBar } from './FocusedStatusBar';
+import { FormScrollView } from './FormScrollView';
 import { TitleBar, type TitleBarProps } from './TitleBar';
 
 interface ScreenLayoutProps extends TitleBarProps {
@@ -41,12 +42,9 @@ export function Screen({
       <FocusedStatusBar surface="light" />
       <TitleBar {...titleBarProps} />
       {isScrollable ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[styles.content, contentPadding]}
-        >
+        <FormScrollView contentContainerStyle={[styles.content, contentPadding]}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

@@ -6,6 +6,7 @@ export { ConfirmationSheet } from './ConfirmationSheet';
 export { Divider } from './Divider';
 export { FactItem } from './FactItem';
 export { FocusedStatusBar } from './FocusedStatusBar';
+export { FormScrollView, type FormScrollViewHandle } from './FormScrollView';
 export { Icon, type IconName } from './Icon';
 export { IconBadge } from './IconBadge';
 export { IconButton } from './IconButton';

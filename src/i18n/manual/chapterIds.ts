@@ -8,3 +8,5 @@ export const MANUAL_CHAPTER_IDS = [
 ] as const;
 
 export type ManualChapterId = (typeof MANUAL_CHAPTER_IDS)[number];
+
+export type Manual = Record<ManualChapterId, { title: string; summary: string; markdown: string }>;

@@ -5,7 +5,7 @@ import type { Consent } from '../../domain/types';
 import { createSerialQueue } from '../../lib/serialQueue';
 import type { Platform } from '../../platform';
 
-const SETTINGS_KEY = 'settings';
+export const SETTINGS_KEY = 'settings';
 const NO_CONSENT: Consent = { shareStats: false, surveys: false, email: null, updatedAt: 0 };
 
 /** A missing or invalid field falls back to its most private value. */
