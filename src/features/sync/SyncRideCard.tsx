@@ -1,0 +1,73 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator } from 'react-native';
+
+import { RouteThumbnail } from '../../components/rides/RouteThumbnail';
+import { Icon, ListGroup, ListItem, Pill, Row } from '../../components/ui';
+import type { SyncRide } from '../../domain/syncProgress';
+import { useFormatter } from '../../hooks/useFormatter';
+import type { SyncSession } from '../../hooks/useSync';
+import { colors, sizes } from '../../theme';
+import { FailureReason } from './FailureReason';
+import { SyncClipItem } from './SyncClipItem';
+
+const RIDE_WITHOUT_ROUTE = { thumbnail: [] };
+
+function StatusIndicator({ status }: Pick<SyncRide, 'status'>): ReactElement | null {
+  if (status === 'importing') {
+    return <ActivityIndicator color={colors.primary} aria-hidden />;
+  }
+  return status === 'waiting' ? null : (
+    <Icon name="checkmark-circle" color="success" size={sizes.iconLarge} />
+  );
+}
+
+function RideItem({ listedStartedAt, status, errorKind, ride }: SyncRide): ReactElement {
+  const { t } = useTranslation();
+  const { formatDistance, formatInstant } = useFormatter();
+  const statusText = t(`sync.rideStatus.${status}`);
+  const title = ride
+    ? `${formatInstant(ride.startedAt, 'weekdayDate', ride.utcOffsetMinutes)} · ${formatDistance(ride.distanceM)}`
+    : formatInstant(listedStartedAt, 'weekdayDateTime');
+  if (errorKind !== null) {
+    const tone = status === 'skipped' ? 'warning' : 'danger';
+    return (
+      <ListItem icon="bicycle-outline" tone={tone} title={title}>
+        <FailureReason errorKind={errorKind} />
+        <Row>
+          <Pill label={statusText} tone={tone} />
+        </Row>
+      </ListItem>
+    );
+  }
+  return (
+    <ListItem
+      leading={<RouteThumbnail ride={ride ?? RIDE_WITHOUT_ROUTE} />}
+      title={title}
+      subtitle={statusText}
+      trailing={<StatusIndicator status={status} />}
+    />
+  );
+}
+
+export const SyncRideCard = memo(function SyncRideCard({
+  session,
+  syncRide,
+}: {
+  session: SyncSession;
+  syncRide: SyncRide;
+}) {
+  return (
+    <ListGroup>
+      <RideItem {...syncRide} />
+      {syncRide.clips.map((clip) => (
+        <SyncClipItem
+          key={clip.id}
+          session={session}
+          clip={clip}
+          utcOffsetMinutes={syncRide.ride?.utcOffsetMinutes}
+        />
+      ))}
+    </ListGroup>
+  );
+});
