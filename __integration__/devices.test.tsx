@@ -198,7 +198,9 @@ describe('Device detail', () => {
     await press(/^Set threshold/);
     await press('Out of town', 'radio');
     await press('Save');
-    expect(await screen.findByRole('button', { name: /Pending\..*, 200.cm$/ })).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('button', { name: /Pending until the next sync, 200.cm$/ }),
+    ).toBeOnTheScreen();
   });
 
   it('allows the import of deleted rides again', async () => {

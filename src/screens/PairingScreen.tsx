@@ -21,25 +21,47 @@ export function PairingScreen({ navigation }: ScreenProps<'Pairing'>): ReactElem
     navigation.popTo('Tabs', { screen: 'Devices' });
   });
 
-  const footer = (
-    <>
-      {state.step === 'intro' && (
-        <Button label={t('devices.pairing.search')} icon="bluetooth" onPress={startScan} />
-      )}
-      {state.step === 'connecting' ? (
-        <Button label={t('common.cancel')} variant="secondary" onPress={startScan} />
-      ) : (
-        <Button label={t('devices.pairing.skip')} variant="text" onPress={navigation.goBack} />
-      )}
-    </>
+  const title = t('devices.pairing.title');
+  const skipButton = (
+    <Button label={t('devices.pairing.skip')} variant="text" onPress={navigation.goBack} />
   );
 
-  return (
-    <Screen title={t('devices.pairing.title')} footer={footer}>
-      {state.step === 'intro' && <PairingIntro />}
-      {state.step === 'scanning' && <ScanResults units={state.units} onSelect={pairUnit} />}
-      {state.step === 'connecting' && <PairingProgress unit={state.unit} />}
-      {state.step === 'failed' && <PairingError error={state.error} onRetry={startScan} />}
-    </Screen>
-  );
+  switch (state.step) {
+    case 'intro':
+      return (
+        <Screen
+          title={title}
+          footer={
+            <>
+              <Button label={t('devices.pairing.search')} icon="bluetooth" onPress={startScan} />
+              {skipButton}
+            </>
+          }
+        >
+          <PairingIntro />
+        </Screen>
+      );
+    case 'scanning':
+      return (
+        <Screen title={title} footer={skipButton}>
+          <ScanResults units={state.units} onSelect={pairUnit} />
+        </Screen>
+      );
+    case 'connecting':
+      return (
+        <Screen
+          title={title}
+          footer={<Button label={t('common.cancel')} variant="secondary" onPress={startScan} />}
+        >
+          <PairingProgress unit={state.unit} />
+        </Screen>
+      );
+    case 'failed':
+      return (
+        <Screen title={title}>
+          <PairingError error={state.error} onRetry={startScan} />
+          {skipButton}
+        </Screen>
+      );
+  }
 }

@@ -23,9 +23,7 @@ export function ThresholdItem({ device }: { device: Device }): ReactElement {
     if (isWriting) {
       return t('devices.threshold.writing');
     }
-    return isPending
-      ? t('devices.threshold.pendingHint', { threshold: formatGap(device.thresholdCm) })
-      : undefined;
+    return isPending ? t('devices.threshold.pendingHint') : undefined;
   }
 
   /** The sheet closes at once, because an absent unit is noticed only after a timeout. */

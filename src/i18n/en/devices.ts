@@ -33,7 +33,7 @@ export const devices = {
       allowHint:
         'Your phone asks next. Older Android phones ask for location; Leeway never reads your position.',
       confirm: 'Confirm the pairing',
-      confirmHint: 'Then only your phone can read the unit’s Wi-Fi password.',
+      confirmHint: 'Your phone asks once more, to encrypt the connection.',
     },
     search: 'Search for units',
     skip: 'Not now',
@@ -78,10 +78,10 @@ export const devices = {
     legalHint: 'In Germany, drivers must leave 150 cm in town and 200 cm out of town.',
     writing: 'Sending to the unit…',
     pendingValue: '{{threshold}} pending',
-    pendingHint: 'Pending. The unit uses {{threshold}} until the next sync.',
+    pendingHint: 'Pending until the next sync',
     outcome: {
       written: 'Threshold set to {{threshold}}',
-      pending: 'The unit is out of reach. It gets {{threshold}} at the next sync.',
+      pending: 'Saved. The unit is out of reach and gets {{threshold}} at the next sync.',
     },
   },
   deletedRides: {
