@@ -13,14 +13,13 @@ import type { ScenarioName } from '../../dev/simulator/scenarios';
 import { startUnitSimulator, type UnitSimulator } from '../../dev/simulator/startUnitSimulator';
 import type { Language } from '../../src/domain/types';
 import { createI18n } from '../../src/i18n/createI18n';
-import type { Settings } from '../../src/services/settings/settingsService';
+import { SETTINGS_KEY, type Settings } from '../../src/services/settings/settingsService';
 import { collectConsoleProblems } from './consoleProblems';
 import { getPreviewUrl } from './preview';
 
 const ACTION_TIMEOUT_MS = 30_000;
 const LOAD_TIMEOUT_MS = 120_000;
 const LOCALES: Record<Language, string> = { en: 'en-GB', de: 'de-DE' };
-const SETTINGS_KEY = 'settings';
 
 export const DEFAULT_VIEWPORT = { width: 390, height: 844 };
 

@@ -2,6 +2,7 @@ import { getForegroundPermissionsAsync, requestForegroundPermissionsAsync } from
 import { Platform } from 'react-native';
 import WifiManager from 'react-native-wifi-reborn';
 
+import { WPA2_PASSPHRASE_PATTERN } from '../../protocol/bluetooth';
 import { LeewayError, type ErrorKind } from '../lib/errors';
 import { sleep } from '../lib/timers';
 import type { WifiClient } from '../platform';
@@ -10,7 +11,6 @@ import { getNativeErrorCode } from './nativeErrors';
 /** Android only. It includes the time that the rider needs for the approval dialog. */
 const JOIN_TIMEOUT_S = 60;
 const BIND_TIMEOUT_MS = 3_000;
-const WPA2_PASSPHRASE_PATTERN = /^[\x20-\x7e]{8,63}$/;
 
 const ERROR_KIND_BY_CODE = new Map<unknown, ErrorKind>([
   ['locationPermissionMissing', 'locationPermissionDenied'],
@@ -55,10 +55,11 @@ function createAndroidWifiClient(): WifiClient {
   let pendingBind: Promise<void> | null = null;
 
   async function releaseNetwork(ssid: string): Promise<void> {
-    await unbindProcess();
     // Before Android 10, `disconnect` drops any Wi-Fi, also one that the rider chose.
-    if (hasJoinedAutomatically) {
-      hasJoinedAutomatically = false;
+    const shouldDisconnect = hasJoinedAutomatically;
+    hasJoinedAutomatically = false;
+    await unbindProcess();
+    if (shouldDisconnect) {
       await WifiManager.disconnect().catch(ignoreError);
     }
     await WifiManager.isRemoveWifiNetwork(ssid).catch(ignoreError);
