@@ -1,0 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+
+import { getClipState, type ClipState, type EvidencePackage } from '../../domain/evidence';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useEvidenceExport, type EvidenceExport } from '../../hooks/useEvidenceExport';
+import { useFormatter } from '../../hooks/useFormatter';
+import { ErrorNotice } from '../ErrorNotice';
+import { Button, Column, ListGroup, ListItem, ProgressBar, Row, Sheet, Typography } from '../ui';
+import { ReportDetailsItem } from './ReportDetailsItem';
+import { ReportLanguagePicker } from './ReportLanguagePicker';
+
+const MESSAGE_KEYS = {
+  attached: 'evidence.export.withVideo',
+  waiting: 'evidence.export.waitingForVideo',
+  lost: 'evidence.export.withoutVideo',
+  none: 'evidence.export.withoutVideo',
+} as const satisfies Record<ClipState, string>;
+
+function ExportProgressView({ progress, reset }: EvidenceExport): ReactElement {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatter();
+  const { step, fraction } = useStore(progress);
+  const label = t(`evidence.export.steps.${step}`);
+  useAnnouncement(label);
+  return (
+    <Column gap="lg">
+      <Column gap="sm">
+        <Row justify="space-between" gap="md">
+          <Typography weight="medium">{label}</Typography>
+          <Typography color="textMuted" isNumeric>
+            {formatPercent(fraction)}
+          </Typography>
+        </Row>
+        <ProgressBar fraction={fraction} label={label} />
+      </Column>
+      <Button label={t('common.cancel')} variant="secondary" onPress={reset} />
+    </Column>
+  );
+}
+
+interface ExportSheetProps {
+  evidencePackage: EvidencePackage;
+  isOpen: boolean;
+  onClose: () => void;
+}
+
+export function ExportSheet({ evidencePackage, isOpen, onClose }: ExportSheetProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { id: packageId, clip, details, reportLanguage } = evidencePackage;
+  const exporting = useEvidenceExport(packageId, onClose);
+
+  function close(): void {
+    exporting.reset();
+    onClose();
+  }
+
+  function editDetails(): void {
+    close();
+    navigation.navigate('ReportDetails', { packageId });
+  }
+
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={close}
+      isDismissible={!exporting.isRunning}
+      title={t('evidence.export.title')}
+      message={exporting.isRunning ? undefined : t(MESSAGE_KEYS[getClipState(evidencePackage)])}
+    >
+      {exporting.isRunning ? (
+        <ExportProgressView {...exporting} />
+      ) : (
+        <>
+          {exporting.error && <ErrorNotice error={exporting.error} />}
+          <Button
+            label={t('evidence.export.share')}
+            icon="share-outline"
+            onPress={() => exporting.start('share')}
+          />
+          <ListGroup>
+            <ListItem
+              icon="folder-outline"
+              title={t('evidence.export.saveToFiles')}
+              subtitle={clip ? t('evidence.export.saveToFilesHint') : undefined}
+              onPress={() => exporting.start('files')}
+            />
+            {clip && (
+              <ListItem
+                icon="images-outline"
+                title={t('evidence.export.saveToPhotos')}
+                subtitle={t('evidence.export.saveToPhotosHint')}
+                onPress={() => exporting.start('photos')}
+              />
+            )}
+          </ListGroup>
+          {!details && (
+            <ListGroup>
+              <ReportDetailsItem details={details} onPress={editDetails} />
+            </ListGroup>
+          )}
+          <ReportLanguagePicker packageId={packageId} language={reportLanguage} />
+        </>
+      )}
+    </Sheet>
+  );
+}
