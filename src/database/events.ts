@@ -109,7 +109,7 @@ export function listCloseOvertakes(
   since: number | null,
 ): Promise<LocatedOvertake[]> {
   return database.selectAll(
-    `SELECT id, at, lat, lon, gap_cm AS gapCm FROM events
+    `SELECT id, ride_id AS rideId, lat, lon, gap_cm AS gapCm FROM events
      WHERE type = 'close_overtake' AND NOT is_excluded AND lat IS NOT NULL
        AND (? IS NULL OR at >= ?)
      ORDER BY gap_cm, at`,

@@ -22,7 +22,6 @@ export interface GapDistribution {
   closeCount: number;
   /** From 0 to 1; 0 without overtakes. */
   closeShare: number;
-  minGapCm: number | null;
 }
 
 function sumCounts(counts: readonly GapCount[]): Omit<GapCount, 'gapCm'> {
@@ -38,7 +37,6 @@ function getBinIndex(gapCm: number): number {
 
 export function buildGapDistribution(counts: readonly GapCount[]): GapDistribution {
   const { overtakeCount, closeCount } = sumCounts(counts);
-  const knownGapsCm = counts.flatMap((count) => count.gapCm ?? []);
   return {
     bins: Array.from({ length: getBinIndex(LAST_GAP_BIN_CM) + 1 }, (_, index) => ({
       fromCm: index * GAP_BIN_WIDTH_CM,
@@ -47,6 +45,5 @@ export function buildGapDistribution(counts: readonly GapCount[]): GapDistributi
     overtakeCount,
     closeCount,
     closeShare: overtakeCount > 0 ? closeCount / overtakeCount : 0,
-    minGapCm: knownGapsCm.length > 0 ? knownGapsCm.reduce((min, gap) => Math.min(min, gap)) : null,
   };
 }

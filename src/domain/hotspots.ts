@@ -13,7 +13,7 @@ const NEIGHBOR_OFFSETS = [-1, 0, 1];
 
 export interface LocatedOvertake extends Position {
   id: string;
-  at: number | null;
+  rideId: string;
   gapCm: number;
 }
 
@@ -23,8 +23,8 @@ export interface Hotspot extends Position {
   id: string;
   closeCount: number;
   minGapCm: number;
-  /** Null when none of the overtakes has a date. */
-  latestAt: number | null;
+  /** The ride with the smallest gap. Its route gives the place its context on a blank map. */
+  closestRideId: string;
   eventIds: string[];
 }
 
@@ -57,12 +57,14 @@ function buildHotspot(id: string, members: readonly LocatedOvertake[]): Hotspot 
   let latitudeSum = 0;
   let longitudeSum = 0;
   let minGapCm = Infinity;
-  let latestAt: number | null = null;
-  for (const { lat, lon, gapCm, at } of members) {
+  let closestRideId = '';
+  for (const { lat, lon, gapCm, rideId } of members) {
     latitudeSum += lat;
     longitudeSum += lon;
-    minGapCm = Math.min(minGapCm, gapCm);
-    latestAt = at === null ? latestAt : Math.max(at, latestAt ?? at);
+    if (gapCm < minGapCm) {
+      minGapCm = gapCm;
+      closestRideId = rideId;
+    }
   }
   return {
     id,
@@ -70,7 +72,7 @@ function buildHotspot(id: string, members: readonly LocatedOvertake[]): Hotspot 
     lon: longitudeSum / members.length,
     closeCount: members.length,
     minGapCm,
-    latestAt,
+    closestRideId,
     eventIds: members.map((member) => member.id),
   };
 }

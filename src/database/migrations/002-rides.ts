@@ -54,7 +54,7 @@ export const CREATE_RIDES = `
   );
   CREATE INDEX counted_overtakes_by_gap ON events (gap_cm, type, at)
     WHERE type <> 'fall' AND NOT is_excluded;
-  CREATE INDEX counted_close_overtakes ON events (gap_cm, at, lat, lon, id)
+  CREATE INDEX counted_close_overtakes ON events (gap_cm, at, lat, lon, id, ride_id)
     WHERE type = 'close_overtake' AND NOT is_excluded;
 
   CREATE TABLE clips (

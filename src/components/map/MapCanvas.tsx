@@ -1,0 +1,116 @@
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+
+import { unprojectFromPlane, type PlaneBounds } from '../../domain/mercator';
+import type { Position } from '../../domain/types';
+import { colors, sizes, spacing } from '../../theme';
+import { mapSizes } from '../../theme/map';
+import {
+  fitCamera,
+  getViewportCenter,
+  toPlanePoint,
+  type ScreenPoint,
+  type Viewport,
+} from './camera';
+import { MapButton } from './MapButton';
+import type { MapContent } from './mapContent';
+import { MapDrawing } from './MapDrawing';
+import { placeMarkers, projectMarkers, type Box } from './markerLayout';
+import { MarkerOverlay } from './MarkerOverlay';
+import { ScaleBar } from './ScaleBar';
+import { useMapCamera } from './useMapCamera';
+
+const ZOOM_STEP = 2;
+const BUTTON_COLUMN_WIDTH = sizes.touchTarget + spacing.xxs;
+/** Leaves room for a label above the topmost marker, for the buttons and for the scale bar. */
+const FIT_INSETS = {
+  top: mapSizes.labelHeight + spacing.lg,
+  right: BUTTON_COLUMN_WIDTH + spacing.md,
+  bottom: sizes.touchTarget + spacing.md,
+  left: spacing.xl + spacing.xs,
+};
+
+export interface MapCanvasProps extends MapContent {
+  accessibilityLabel: string;
+  bounds: PlaneBounds;
+  viewport: Viewport;
+  isInScrollView: boolean;
+  onMarkerPress?: (markerId: string) => void;
+  onPositionPress?: (position: Position) => void;
+}
+
+function listControlBoxes({ width, height }: Viewport): Box[] {
+  return [
+    { left: width - BUTTON_COLUMN_WIDTH, top: 0, width: BUTTON_COLUMN_WIDTH, height },
+    { left: 0, top: height - sizes.touchTarget, width, height: sizes.touchTarget },
+  ];
+}
+
+/** The map without tiles. It makes no request. */
+export function MapCanvas({
+  accessibilityLabel,
+  lines,
+  markers,
+  cells,
+  bounds,
+  viewport,
+  isInScrollView,
+  onMarkerPress,
+  onPositionPress,
+}: MapCanvasProps): ReactElement {
+  const { t } = useTranslation();
+  const { camera, hasMoved, gesture, zoom, reset } = useMapCamera({
+    fittedCamera: fitCamera(bounds, viewport, FIT_INSETS),
+    isInScrollView,
+    onTap: onPositionPress && reportPosition,
+  });
+  const projectedMarkers = useMemo(() => projectMarkers(markers), [markers]);
+  const placedMarkers = placeMarkers(
+    projectedMarkers,
+    camera,
+    viewport,
+    listControlBoxes(viewport),
+  );
+  const center = getViewportCenter(viewport);
+
+  function reportPosition(point: ScreenPoint): void {
+    onPositionPress?.(unprojectFromPlane(toPlanePoint(point, camera)));
+  }
+
+  return (
+    <View style={styles.canvas}>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={StyleSheet.absoluteFill}>
+          <View accessible role="img" aria-label={accessibilityLabel}>
+            <MapDrawing {...{ lines, cells, placedMarkers, camera, viewport }} />
+          </View>
+          <MarkerOverlay placedMarkers={placedMarkers} onPress={onMarkerPress} />
+        </View>
+      </GestureDetector>
+      <ScaleBar camera={camera} viewport={viewport} />
+      <View style={styles.buttons}>
+        <MapButton icon="add" label={t('map.zoomIn')} onPress={() => zoom(ZOOM_STEP, center)} />
+        <MapButton
+          icon="remove"
+          label={t('map.zoomOut')}
+          onPress={() => zoom(1 / ZOOM_STEP, center)}
+        />
+        {onPositionPress && (
+          <MapButton
+            icon="locate-outline"
+            label={t('map.chooseCenter')}
+            onPress={() => reportPosition(center)}
+          />
+        )}
+        {hasMoved && <MapButton icon="scan-outline" label={t('map.resetView')} onPress={reset} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  canvas: { position: 'absolute', inset: 0, backgroundColor: colors.field },
+  buttons: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
+});

@@ -1,0 +1,86 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { ErrorPanel } from '../../components/ErrorPanel';
+import { Button, MessageView, SkeletonCards, SymbolIllustration } from '../../components/ui';
+import { isFilterActive, NO_RIDE_FILTER } from '../../domain/rideFilter';
+import type { SummarizedRide } from '../../domain/rideSummary';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useRideFilter, useRideList } from '../../hooks/useRides';
+import { spacing } from '../../theme';
+import { NoRidesView } from './NoRidesView';
+import { RideCard } from './RideCard';
+import { RideListToolbar } from './RideListToolbar';
+import { RidesHero } from './RidesHero';
+
+function renderRide({ item }: { item: SummarizedRide }): ReactElement {
+  return <RideCard ride={item} />;
+}
+
+function NoMatchView({ onClear }: { onClear: () => void }): ReactElement {
+  const { t } = useTranslation();
+  useAnnouncement(t('rides.noMatch.title'));
+  return (
+    <MessageView
+      illustration={<SymbolIllustration icon="search-outline" />}
+      title={t('rides.noMatch.title')}
+      message={t('rides.noMatch.message')}
+    >
+      <Button label={t('rides.filter.clear')} variant="secondary" onPress={onClear} />
+    </MessageView>
+  );
+}
+
+export function RideList(): ReactElement {
+  const [filter, setFilter] = useRideFilter();
+  const query = useRideList(filter);
+  const listRef = useRef<FlashListRef<SummarizedRide>>(null);
+  useScrollToTop(listRef);
+  const hasNoMatch = query.isSuccess && query.data.length === 0;
+  const hasNoRides = hasNoMatch && !isFilterActive(filter);
+
+  async function loadNextPage(): Promise<void> {
+    if (query.isRefetching) {
+      // Fetching a page would cancel the running refresh, so this call only waits for it.
+      await query.fetchNextPage({ cancelRefetch: false });
+    }
+    if (query.hasNextPage) {
+      await query.fetchNextPage({ cancelRefetch: false });
+    }
+  }
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={query.data}
+      keyExtractor={(ride) => ride.id}
+      renderItem={renderRide}
+      onEndReached={loadNextPage}
+      onEndReachedThreshold={1}
+      maintainVisibleContentPosition={{ disabled: true }}
+      ListHeaderComponent={
+        <>
+          <RidesHero hasChart={!hasNoRides} />
+          {!hasNoRides && <RideListToolbar />}
+        </>
+      }
+      ListFooterComponent={
+        <View style={[styles.footer, hasNoRides && styles.emptyFooter]}>
+          {query.isError && <ErrorPanel error={query.error} onRetry={query.refetch} />}
+          {query.isPending && <SkeletonCards />}
+          {query.hasNextPage && !query.isError && <SkeletonCards count={1} />}
+          {hasNoRides && <NoRidesView />}
+          {hasNoMatch && !hasNoRides && <NoMatchView onClear={() => setFilter(NO_RIDE_FILTER)} />}
+        </View>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
+  emptyFooter: { paddingTop: spacing.lg },
+});
