@@ -1,6 +1,8 @@
 import type { i18n as I18n } from 'i18next';
 
 import type { Platform } from '../platform';
+import { createDeletionService, type DeletionService } from './deletion/deletionService';
+import { createStorageService, type StorageService } from './deletion/storageService';
 import { createDeviceService, type DeviceService } from './devices/deviceService';
 import { createEvidenceService, type EvidenceService } from './evidence/evidenceService';
 import { createRideExportService, type RideExportService } from './export/rideExportService';
@@ -23,6 +25,8 @@ export interface Services extends ServiceContext {
   evidence: EvidenceService;
   sharing: SharingService;
   surveys: SurveyService;
+  deletion: DeletionService;
+  storage: StorageService;
   /** Aborts all running work and resolves when it has ended. */
   stop(): Promise<void>;
 }
@@ -52,6 +56,11 @@ export async function createServices(platform: Platform, i18n: I18n): Promise<Se
     await Promise.all(services.map((service) => service.stop()));
   }
 
+  const deletion = createDeletionService(context, { evidence, backgroundWork: { start, stop } });
+  const storage = createStorageService(context, { evidence });
+
+  await deletion.finishInterruptedDeletion();
+  await storage.finishInterruptedRemoval();
   await start();
 
   return {
@@ -65,6 +74,8 @@ export async function createServices(platform: Platform, i18n: I18n): Promise<Se
     evidence,
     sharing,
     surveys,
+    deletion,
+    storage,
     stop,
   };
 }

@@ -1,0 +1,20 @@
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+
+import type { StorageUsage } from '../services/deletion/storageService';
+import { useServices } from './useServices';
+
+export function useStorageUsage(): UseQueryResult<StorageUsage> {
+  const { storage } = useServices();
+  return useQuery({ queryKey: ['clips', 'evidence', 'storageUsage'], queryFn: storage.getUsage });
+}
+
+/** The variable is the clips' minimum age in days, or null for every clip. */
+export function useRemoveClips(): UseMutationResult<void, Error, number | null> {
+  const { storage } = useServices();
+  return useMutation({ mutationFn: storage.removeClips });
+}
