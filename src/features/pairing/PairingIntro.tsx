@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnitHero } from '../../components/devices/UnitHero';
 import { ListGroup, ListItem } from '../../components/ui';
-import { PairingHero } from './PairingHero';
 
 const STEPS = [
   { key: 'switchOn', icon: 'power' },
@@ -15,7 +15,7 @@ export function PairingIntro(): ReactElement {
   const { t } = useTranslation();
   return (
     <>
-      <PairingHero title={t('devices.pairing.introTitle')} />
+      <UnitHero title={t('devices.pairing.introTitle')} />
       <ListGroup>
         {STEPS.map(({ key, icon }) => (
           <ListItem

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnitHero } from '../../components/devices/UnitHero';
 import { ListGroup, SkeletonCards } from '../../components/ui';
 import type { DiscoveredUnit } from '../../hooks/usePairing';
 import { DiscoveredUnitItem } from './DiscoveredUnitItem';
-import { PairingHero } from './PairingHero';
 
 interface ScanResultsProps {
   units: DiscoveredUnit[];
@@ -16,7 +16,7 @@ export function ScanResults({ units, onSelect }: ScanResultsProps): ReactElement
   if (units.length === 0) {
     return (
       <>
-        <PairingHero
+        <UnitHero
           title={t('devices.pairing.searching')}
           activityHint={t('devices.pairing.searchingHint')}
         />
@@ -26,7 +26,7 @@ export function ScanResults({ units, onSelect }: ScanResultsProps): ReactElement
   }
   return (
     <>
-      <PairingHero
+      <UnitHero
         title={t('devices.pairing.found', { count: units.length })}
         activityHint={t('devices.pairing.foundHint')}
       />

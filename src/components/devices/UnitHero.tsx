@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { UnitIllustration } from '../../components/devices/UnitIllustration';
-import { Card, Column, Typography } from '../../components/ui';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { Card, Column, Typography } from '../ui';
+import { UnitIllustration } from './UnitIllustration';
 
-interface PairingHeroProps {
+interface UnitHeroProps {
   title: string;
   /** Shown while the radio is active, which also animates the illustration. */
   activityHint?: string;
 }
 
-export function PairingHero({ title, activityHint }: PairingHeroProps): ReactElement {
+export function UnitHero({ title, activityHint }: UnitHeroProps): ReactElement {
   const isActive = activityHint !== undefined;
   useAnnouncement(isActive ? title : undefined);
   return (
