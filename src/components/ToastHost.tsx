@@ -8,9 +8,10 @@ import { colors, motion, radii, sizes, spacing } from '../theme';
 import { Icon, Row, Typography } from './ui';
 
 function renderToast({ message, type }: { message: ReactNode; type?: string }): ReactElement {
+  const isError = type === 'danger';
   return (
-    <Row gap="sm" role="alert" style={styles.toast}>
-      <Icon name={type === 'danger' ? 'alert-circle' : 'checkmark-circle'} color="primaryOnNavy" />
+    <Row gap="sm" role="alert" style={[styles.toast, isError && styles.error]}>
+      <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color="white" />
       <Typography variant="label" color="white">
         {message}
       </Typography>
@@ -19,10 +20,10 @@ function renderToast({ message, type }: { message: ReactNode; type?: string }): 
 }
 
 export function ToastHost({ children }: { children: ReactNode }): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const { top, bottom } = useSafeAreaInsets();
   return (
     <ToastProvider
-      placement="bottom"
+      offsetTop={top + spacing.xs}
       offsetBottom={bottom + sizes.tabBar + spacing.gutter}
       animationDuration={useReducedMotion() ? 0 : motion.pressMs}
       swipeEnabled={false}
@@ -41,5 +42,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.navy,
+    pointerEvents: 'none',
   },
+  error: { backgroundColor: colors.dangerText },
 });

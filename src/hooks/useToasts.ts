@@ -5,24 +5,30 @@ import { useToast } from 'react-native-toast-notifications';
 
 import { describeError } from '../i18n/describeError';
 
-const DURATIONS_MS = { success: 3000, danger: 6000 };
+/** An error stays longer, and at the top, where it hides no button of an open sheet. */
+const TOAST_OPTIONS = {
+  success: { duration: 3000, placement: 'bottom' },
+  danger: { duration: 6000, placement: 'top' },
+} as const;
 
 export interface Toasts {
   showSuccess(message: string): void;
   showError(error: unknown): void;
+  hideToasts(): void;
 }
 
 export function useToasts(): Toasts {
   const { i18n } = useTranslation();
   const toast = useToast();
   return useMemo(() => {
-    function showToast(message: string, type: keyof typeof DURATIONS_MS): void {
+    function showToast(message: string, type: keyof typeof TOAST_OPTIONS): void {
       toast.hideAll();
-      toast.show(message, { type, duration: DURATIONS_MS[type] });
+      toast.show(message, { type, ...TOAST_OPTIONS[type] });
       AccessibilityInfo.announceForAccessibility(message);
     }
     return {
       showSuccess: (message) => showToast(message, 'success'),
+      hideToasts: () => toast.hideAll(),
       showError(error) {
         const { title, message } = describeError(error, i18n.t);
         showToast(`${title}. ${message}`, 'danger');

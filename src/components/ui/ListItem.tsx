@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { sizes, spacing, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Touchable, type TouchableProps } from './Touchable';
 import { Typography } from './Typography';
 
@@ -18,7 +18,7 @@ export interface ListItemProps extends Pick<
   tone?: Tone;
   /** Replaces the icon badge. */
   leading?: ReactNode;
-  /** Muted text before the chevron. */
+  /** Muted text beside the title, or below it when both do not fit. */
   value?: string;
   /** Replaces the chevron. */
   trailing?: ReactNode;
@@ -48,7 +48,14 @@ export function ListItem({
     <>
       {leading ?? (icon && <IconBadge icon={icon} tone={isDestructive ? 'danger' : tone} />)}
       <Column isFlexible gap="xxs">
-        <Typography color={isDestructive ? 'danger' : 'text'}>{title}</Typography>
+        <Row canWrap justify="space-between" style={styles.titleLine}>
+          <Typography color={isDestructive ? 'danger' : 'text'}>{title}</Typography>
+          {value !== undefined && (
+            <Typography variant="label" color="textMuted">
+              {value}
+            </Typography>
+          )}
+        </Row>
         {subtitle !== undefined && (
           <Typography variant="label" color="textMuted">
             {subtitle}
@@ -56,11 +63,6 @@ export function ListItem({
         )}
         {children}
       </Column>
-      {value !== undefined && (
-        <Typography variant="label" color="textMuted" align="right" style={styles.value}>
-          {value}
-        </Typography>
-      )}
       {trailing}
       {hasChevron && <Icon name="chevron-forward" color="textMuted" />}
     </>
@@ -89,5 +91,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.listItem,
     paddingVertical: spacing.md,
   },
-  value: { maxWidth: '40%' },
+  titleLine: { columnGap: spacing.md },
 });

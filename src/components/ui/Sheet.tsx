@@ -9,6 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useToasts } from '../../hooks/useToasts';
 import { colors, motion, radii, sizes, spacing } from '../../theme';
 import { useSheetRegistration } from './SheetHost';
 import { Typography } from './Typography';
@@ -43,18 +44,20 @@ export function Sheet({
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
+  const { hideToasts } = useToasts();
   useSheetRegistration(isOpen);
 
   useEffect(() => {
     if (isOpen) {
       isPresentedRef.current = true;
+      hideToasts();
       modalRef.current?.present();
     } else if (isPresentedRef.current) {
       isPresentedRef.current = false;
       Keyboard.dismiss();
       modalRef.current?.dismiss();
     }
-  }, [isOpen]);
+  }, [isOpen, hideToasts]);
 
   useEffect(() => {
     if (!isOpen) {
