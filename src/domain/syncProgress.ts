@@ -102,7 +102,3 @@ export function hasProblem(ride: SyncRide): boolean {
 export function isCleanSync({ stage, errorKind, rides }: SyncProgress): boolean {
   return stage === 'ended' && errorKind === null && !rides.some(hasProblem);
 }
-
-export function isTransferStage(stage: SyncStage): boolean {
-  return stage === 'importingRides' || stage === 'copyingClips';
-}

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { UnitHero } from '../../components/devices/UnitHero';
 import { WifiCredentialsCard } from '../../components/devices/WifiCredentialsCard';
 import { Button, MessageView, Section, SymbolIllustration } from '../../components/ui';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { ConnectionProgress } from './ConnectionProgress';
 import { SyncLayout, type SyncViewProps } from './SyncLayout';
 
 function LocationExplanation(): ReactElement {
@@ -52,7 +52,11 @@ export function ConnectionView({
   );
   return (
     <SyncLayout device={device} footer={footer}>
-      {isExplaining ? <LocationExplanation /> : <ConnectionProgress stage={stage} />}
+      {isExplaining ? (
+        <LocationExplanation />
+      ) : (
+        <UnitHero title={t(`sync.${stage}.title`)} activityHint={t(`sync.${stage}.hint`)} />
+      )}
       {device && (
         <Section title={t('devices.wifi.title')}>
           <WifiCredentialsCard device={device} />

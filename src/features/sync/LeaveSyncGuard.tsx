@@ -5,14 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { ConfirmationSheet } from '../../components/ui';
 
 /** Leaving the screen cancels the sync, so the back button and swipe ask first. */
-export function LeaveSyncGuard({ isTransferring }: { isTransferring: boolean }): ReactElement {
+export function LeaveSyncGuard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
-  usePreventRemove(isTransferring, ({ data }) => setBlockedAction(data.action));
-  if (blockedAction && !isTransferring) {
-    setBlockedAction(null);
-  }
+  usePreventRemove(true, ({ data }) => setBlockedAction(data.action));
 
   return (
     <ConfirmationSheet

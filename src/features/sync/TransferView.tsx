@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, Typography } from '../../components/ui';
+import { LeaveSyncGuard } from './LeaveSyncGuard';
 import { SyncLayout, type SyncViewProps } from './SyncLayout';
 import { SyncRideList } from './SyncRideList';
 import { TransferHero } from './TransferHero';
@@ -19,6 +20,7 @@ export function TransferView({ session, device }: SyncViewProps): ReactElement {
   return (
     <SyncLayout device={device} isScrollable={false} footer={footer}>
       <SyncRideList session={session} header={<TransferHero session={session} />} />
+      <LeaveSyncGuard />
     </SyncLayout>
   );
 }

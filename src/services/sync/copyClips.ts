@@ -53,8 +53,11 @@ async function handleFailure(run: SyncRun, clip: MissingClip, error: unknown): P
   const errorKind = getErrorKind(error);
   if (isInterruption(errorKind)) {
     run.reporter.updateClip(clip, 'waiting');
-    await storeStatus(run, clip, 'pending');
-    throw error;
+    // A write into the directory of a deleted ride fails as if the storage were full.
+    if (await storeStatus(run, clip, 'pending')) {
+      throw error;
+    }
+    return;
   }
   if (errorKind === 'overwrittenOnUnit' || errorKind === 'hashMismatch') {
     await removePartialFile(run, clip);

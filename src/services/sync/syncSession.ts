@@ -84,6 +84,13 @@ export function createSyncSession(
   };
   let completion: Promise<void> | undefined;
 
+  async function runToCompletion(): Promise<void> {
+    await dependencies.devices.runWithRadio(() => runSync(run, request.clipId));
+    // A failed write can leave the request for the next range open.
+    controller.abort();
+    onCompleted();
+  }
+
   return {
     request,
     store,
@@ -91,9 +98,7 @@ export function createSyncSession(
     chooseJoinMethod: (joinMethod) => resolveJoinMethod(joinMethod),
 
     async run() {
-      completion ??= dependencies.devices
-        .runWithRadio(() => runSync(run, request.clipId))
-        .finally(onCompleted);
+      completion ??= runToCompletion();
       await completion;
       return store.getState();
     },
