@@ -99,6 +99,9 @@ function createAndroidWifiClient(): WifiClient {
           `Location accuracy must be fine, received ${accuracy}`,
         );
       }
+      if (!isNetworkRequested) {
+        throw new LeewayError('cancelled', 'leave was called during the location prompt');
+      }
       try {
         await connect(ssid, password);
       } catch (error) {

@@ -141,10 +141,23 @@ if (Platform.OS === 'android') {
     expect(phone).toMatchObject(NORMAL_NETWORKING);
   });
 
-  it('undoes a join that completes after leave', async () => {
+  it('does not join after a leave during the location prompt', async () => {
     const wifi = createWifiClient();
 
-    await Promise.all([wifi.join(SSID, PASSWORD), wifi.leave(SSID)]);
+    await Promise.allSettled([wifi.join(SSID, PASSWORD), wifi.leave(SSID)]);
+
+    expect(phone).toMatchObject(NORMAL_NETWORKING);
+  });
+
+  it('undoes a join that completes after leave', async () => {
+    const wifi = createWifiClient();
+    const completeJoin = wifiManager.connectToProtectedWifiSSID.getMockImplementation();
+    wifiManager.connectToProtectedWifiSSID.mockImplementationOnce(async (options) => {
+      await wifi.leave(SSID);
+      await completeJoin(options);
+    });
+
+    await wifi.join(SSID, PASSWORD);
 
     expect(phone).toMatchObject(NORMAL_NETWORKING);
   });
