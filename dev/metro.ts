@@ -64,6 +64,8 @@ export async function startMetro({
         ...process.env,
         EXPO_OFFLINE: '1',
         EXPO_NO_TELEMETRY: '1',
+        // Otherwise Expo CLI announces itself over Bonjour and downloads its debugger.
+        EXPO_UNSTABLE_HEADLESS: '1',
         // The repository's tsconfig.json covers this workspace.
         EXPO_NO_TYPESCRIPT_SETUP: '1',
         REACT_NATIVE_PACKAGER_HOSTNAME: host,

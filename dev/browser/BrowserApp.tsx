@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 
 import { App } from '../../src/App';
-import { completeTextInputState } from './completeTextInputState';
 import { createBrowserPlatform } from './createBrowserPlatform';
+import { emulateNativeBehavior } from './emulateNativeBehavior';
 
-completeTextInputState();
+emulateNativeBehavior();
 const platform = createBrowserPlatform();
 
 export default function BrowserApp(): ReactElement {

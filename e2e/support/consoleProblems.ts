@@ -10,7 +10,6 @@ const IGNORED_PATTERNS = [
   /^TouchableWithoutFeedback is deprecated/,
   // @gorhom/bottom-sheet looks for a native handle of each text field.
   /^could not find scrollable ref/,
-  /^\[Reanimated\] Reduced motion setting is enabled/,
 ];
 
 /** Returns an array that gains every console error, console warning and uncaught exception. */

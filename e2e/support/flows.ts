@@ -17,9 +17,10 @@ export async function pairUnit(session: Session): Promise<void> {
 /** Starts on the first page of Welcome, leaves both toggles off, and ends on Rides. */
 export async function completeWelcome(session: Session): Promise<void> {
   const { t, page } = session;
-  for (const number of [2, 3]) {
+  for (const pageName of ['recording', 'consent'] as const) {
     await press(session, t('welcome.next'));
-    await page.getByLabel(t('welcome.progress', { number, total: 3 })).waitFor();
+    // A trial click waits until the page has stopped scrolling.
+    await page.getByText(t(`welcome.pages.${pageName}.title`)).click({ trial: true });
   }
   await press(session, t('welcome.skipPairing'));
 }

@@ -1,0 +1,19 @@
+import { BackHandler, TextInput } from 'react-native';
+
+/** A browser scrolls a clipping view to reveal the focused element, which would shift a sheet. */
+function resetClippedScroll({ target }: Event): void {
+  if (target instanceof HTMLElement && getComputedStyle(target).overflowY === 'hidden') {
+    target.scrollTop = 0;
+  }
+}
+
+/** Closes the gaps between react-native-web and a phone that the app's own code would meet. */
+export function emulateNativeBehavior(): void {
+  // react-native-web has this method only under its former name.
+  Object.assign(TextInput.State, {
+    currentlyFocusedInput: () => TextInput.State.currentlyFocusedField(),
+  });
+  // As on iOS, the listener is never called. react-native-web logs an error instead.
+  Object.assign(BackHandler, { addEventListener: () => ({ remove: () => undefined }) });
+  document.addEventListener('scroll', resetClippedScroll, { capture: true });
+}
