@@ -1,4 +1,4 @@
-import type { SurveyAnswers, SurveyQuestion } from '../../protocol/backend';
+import { emailSchema, type SurveyAnswers, type SurveyQuestion } from '../../protocol/backend';
 
 export interface SurveyDraft {
   answers: SurveyAnswers;
@@ -88,4 +88,16 @@ export function countAnsweredQuestions(
   questions: readonly SurveyQuestion[],
 ): number {
   return Object.keys(normalizeAnswers(answers, questions)).length;
+}
+
+/** Null when the draft can be submitted. */
+export function findDraftProblem(
+  { answers, contactEmail }: SurveyDraft,
+  questions: readonly SurveyQuestion[],
+): 'noAnswer' | 'invalidEmail' | null {
+  if (countAnsweredQuestions(answers, questions) === 0) {
+    return 'noAnswer';
+  }
+  const isEmailValid = contactEmail === null || emailSchema.safeParse(contactEmail.trim()).success;
+  return isEmailValid ? null : 'invalidEmail';
 }

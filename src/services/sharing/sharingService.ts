@@ -1,23 +1,14 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { getCellCenter } from '../../../protocol/grid';
-import {
-  countPendingSegments,
-  countPendingSegmentsByState,
-  requestSegments,
-  requeueFailedSegments,
-  selectPendingCells,
-  type PendingState,
-} from '../../database/segments';
+import { requestSegments, requeueFailedSegments } from '../../database/segments';
 import { deleteSegmentQueue } from '../../database/sharingData';
-import { selectLastUpload, type CompletedUpload } from '../../database/uploadHistory';
 import { HOUR_MS } from '../../domain/instant';
-import type { Position } from '../../domain/types';
 import { createBackgroundTask } from '../../lib/backgroundTask';
 import { getErrorKind } from '../../lib/errors';
 import { subscribeToAvailability } from '../api/availability';
 import type { ServiceContext } from '../serviceContext';
 import { createRideQueuer } from './queueRides';
+import { readSharingStatus, type SharingStatus } from './sharingStatus';
 import { expireSentCells, uploadSegments } from './uploadSegments';
 
 /** How often a running app checks whether the weekly upload is due. */
@@ -29,17 +20,6 @@ export interface SharingActivity {
   isUploading: boolean;
   /** True when the last attempt met a timeout, a 5xx or no server. */
   isServerUnreachable: boolean;
-}
-
-export interface SharingStatus {
-  pendingCount: number;
-  pendingCounts: Record<PendingState, number>;
-  lastUpload: CompletedUpload | null;
-}
-
-export interface PendingCell extends Position {
-  /** True when the cell holds a close overtake or a fall. */
-  hasIncident: boolean;
 }
 
 export interface SharingService {
@@ -60,8 +40,6 @@ export interface SharingService {
   /** Like `uploadNow`, for the segments that are already requested or have failed. */
   retryUpload(): Promise<number>;
   getStatus(): Promise<SharingStatus>;
-  /** The centre of each cell with unsent segments. */
-  listPendingCells(): Promise<PendingCell[]>;
 }
 
 export function createSharingService(context: ServiceContext): SharingService {
@@ -169,14 +147,6 @@ export function createSharingService(context: ServiceContext): SharingService {
       return retryUpload();
     },
     retryUpload,
-    getStatus: async () => ({
-      pendingCount: await countPendingSegments(database),
-      pendingCounts: await countPendingSegmentsByState(database),
-      lastUpload: await selectLastUpload(database),
-    }),
-    async listPendingCells() {
-      const cells = await selectPendingCells(database);
-      return cells.map(({ cellId, hasIncident }) => ({ ...getCellCenter(cellId), hasIncident }));
-    },
+    getStatus: () => readSharingStatus(database),
   };
 }

@@ -1,6 +1,5 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { answerSubmissionSchema, validateAnswers } from '../../../protocol/backend';
 import {
   queueDraft,
   revertQueuedAnswersToDrafts,
@@ -16,7 +15,12 @@ import {
   selectSurveys,
 } from '../../database/surveys';
 import { WEEK_MS } from '../../domain/instant';
-import { normalizeAnswers, type Survey, type SurveyDraft } from '../../domain/surveys';
+import {
+  findDraftProblem,
+  normalizeAnswers,
+  type Survey,
+  type SurveyDraft,
+} from '../../domain/surveys';
 import { createBackgroundTask } from '../../lib/backgroundTask';
 import { getErrorKind, LeewayError } from '../../lib/errors';
 import { subscribeToAvailability } from '../api/availability';
@@ -48,14 +52,6 @@ export interface SurveyService {
   saveDraft(surveyId: string, draft: SurveyDraft): Promise<void>;
   /** Queues the answer, attempts to send it, and returns the survey with the answer's status. */
   submitAnswer(surveyId: string, draft: SurveyDraft): Promise<Survey>;
-}
-
-function assertSubmittable({ questions }: Survey, { answers, contactEmail }: SurveyDraft): void {
-  answerSubmissionSchema.parse({ answers, contactEmail: contactEmail ?? undefined });
-  const [issue] = validateAnswers(questions, answers);
-  if (issue) {
-    throw new RangeError(`${issue.questionId ?? 'answers'} ${issue.message}`);
-  }
 }
 
 export function createSurveyService(context: ServiceContext): SurveyService {
@@ -174,13 +170,16 @@ export function createSurveyService(context: ServiceContext): SurveyService {
       await upsertDraft(database, surveyId, draft);
       changes.notify('surveys');
     },
-    async submitAnswer(surveyId, { answers, contactEmail }) {
-      const survey = await getSurvey(surveyId);
+    async submitAnswer(surveyId, draft) {
+      const { questions } = await getSurvey(surveyId);
+      const problem = findDraftProblem(draft, questions);
+      if (problem !== null) {
+        throw new RangeError(`draft must be submittable, received one with the problem ${problem}`);
+      }
       const submission = {
-        answers: normalizeAnswers(answers, survey.questions),
-        contactEmail: contactEmail?.trim() ?? null,
+        answers: normalizeAnswers(draft.answers, questions),
+        contactEmail: draft.contactEmail?.trim() ?? null,
       };
-      assertSubmittable(survey, submission);
       await database.runTransaction(async (transaction) => {
         await upsertDraft(transaction, surveyId, submission);
         await queueDraft(transaction, surveyId, {

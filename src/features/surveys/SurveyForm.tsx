@@ -1,0 +1,93 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+
+import { FormProblem } from '../../components/FormProblem';
+import { Button, Column, ProgressBar, Screen, Typography } from '../../components/ui';
+import {
+  countAnsweredQuestions,
+  findDraftProblem,
+  type Survey,
+  type SurveyDraft,
+} from '../../domain/surveys';
+import { useSaveDraft, useSubmitAnswer } from '../../hooks/useSurveys';
+import { ContactCard } from './ContactCard';
+import { QuestionCard } from './QuestionCard';
+import { useSurveySummary } from './useSurveySummary';
+
+const EMPTY_DRAFT: SurveyDraft = { answers: {}, contactEmail: null };
+
+/** Every change is stored as a draft, so leaving the screen loses nothing. */
+export function SurveyForm({ survey }: { survey: Survey }): ReactElement {
+  const { t } = useTranslation();
+  const summary = useSurveySummary(survey);
+  const { mutate: saveDraft } = useSaveDraft(survey.id);
+  const submitAnswer = useSubmitAnswer(survey.id);
+  const [draft, setDraft] = useState<SurveyDraft>(survey.answer ?? EMPTY_DRAFT);
+  const [wasSubmitted, setWasSubmitted] = useState(false);
+
+  const { questions } = survey;
+  const answeredCount = countAnsweredQuestions(draft.answers, questions);
+  const progress = t('surveys.progress', { answeredCount, totalCount: questions.length });
+  const draftProblem = findDraftProblem(draft, questions);
+  const hasFailed = survey.answer?.status === 'failed';
+  const rejection = hasFailed && !submitAnswer.isPending ? 'rejected' : null;
+  const problem = (wasSubmitted ? draftProblem : null) ?? rejection;
+
+  function changeDraft(change: Partial<SurveyDraft>): void {
+    const nextDraft = { ...draft, ...change };
+    setDraft(nextDraft);
+    saveDraft(nextDraft);
+  }
+
+  function submitDraft(): void {
+    setWasSubmitted(true);
+    if (draftProblem === null) {
+      Keyboard.dismiss();
+      submitAnswer.mutate(draft);
+    }
+  }
+
+  const footer = (
+    <>
+      {problem !== null && <FormProblem message={t(`surveys.errors.${problem}`)} />}
+      <Button
+        label={t(hasFailed ? 'common.tryAgain' : 'surveys.submit')}
+        isBusy={submitAnswer.isPending}
+        onPress={submitDraft}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('surveys.title')} subtitle={summary} footer={footer}>
+      <Column gap="sm">
+        <Typography variant="heading" role="heading">
+          {survey.title}
+        </Typography>
+        <Typography variant="label" color="textMuted">
+          {t('surveys.intro')}
+        </Typography>
+        <ProgressBar fraction={answeredCount / questions.length} label={progress} />
+        <Typography variant="caption" color="textMuted" aria-hidden>
+          {progress}
+        </Typography>
+      </Column>
+      {questions.map((question) => (
+        <QuestionCard
+          key={question.id}
+          question={question}
+          answers={draft.answers}
+          onChange={(answer) =>
+            changeDraft({ answers: { ...draft.answers, [question.id]: answer } })
+          }
+        />
+      ))}
+      <ContactCard
+        email={draft.contactEmail}
+        isInvalid={problem === 'invalidEmail'}
+        onChange={(contactEmail) => changeDraft({ contactEmail })}
+      />
+    </Screen>
+  );
+}
