@@ -53,7 +53,7 @@ export const sketchStyle = {
   fontSize: 10,
   routeWidth: 3,
   markerRadius: 5,
-  background: colors.white,
+  markerOutline: colors.white,
   route: colors.navyMuted,
   legend: colors.black,
 } as const;

@@ -7,7 +7,10 @@ import { getClipState, type ClipState, type EvidencePackage } from '../../domain
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEvidenceExport, type EvidenceExport } from '../../hooks/useEvidenceExport';
 import { useFormatter } from '../../hooks/useFormatter';
+import type { ManualChapterId } from '../../i18n/manual/chapterIds';
+import { getErrorKind } from '../../lib/errors';
 import { ErrorNotice } from '../ErrorNotice';
+import { getErrorPresentation } from '../errorPresentation';
 import { Button, Column, ListGroup, ListItem, ProgressBar, Row, Sheet, Typography } from '../ui';
 import { ReportDetailsItem } from './ReportDetailsItem';
 import { ReportLanguagePicker } from './ReportLanguagePicker';
@@ -52,6 +55,7 @@ export function ExportSheet({ evidencePackage, isOpen, onClose }: ExportSheetPro
   const navigation = useNavigation();
   const { id: packageId, clip, details, reportLanguage } = evidencePackage;
   const exporting = useEvidenceExport(packageId, onClose);
+  const { chapterId } = getErrorPresentation(getErrorKind(exporting.error));
 
   function close(): void {
     exporting.reset();
@@ -61,6 +65,11 @@ export function ExportSheet({ evidencePackage, isOpen, onClose }: ExportSheetPro
   function editDetails(): void {
     close();
     navigation.navigate('ReportDetails', { packageId });
+  }
+
+  function openChapter(id: ManualChapterId): void {
+    close();
+    navigation.navigate('ManualChapter', { chapterId: id });
   }
 
   return (
@@ -75,7 +84,17 @@ export function ExportSheet({ evidencePackage, isOpen, onClose }: ExportSheetPro
         <ExportProgressView {...exporting} />
       ) : (
         <>
-          {exporting.error && <ErrorNotice error={exporting.error} />}
+          {exporting.error && (
+            <ErrorNotice error={exporting.error}>
+              {chapterId && (
+                <Button
+                  label={t('common.readManual')}
+                  variant="text"
+                  onPress={() => openChapter(chapterId)}
+                />
+              )}
+            </ErrorNotice>
+          )}
           <Button
             label={t('evidence.export.share')}
             icon="share-outline"

@@ -6,7 +6,7 @@ import { useOnForeground } from '../../hooks/useOnForeground';
 import type { VideoSurfaceHandle } from '../../platform';
 
 /** The player opens this long before the event, while the vehicle is still approaching. */
-const LEAD_IN_S = 3;
+const LEAD_IN_S = 1.5;
 /** The protocol does not report a frame rate; cameras of this kind record 30 frames a second. */
 const FRAME_DURATION_S = 1 / 30;
 const PLAYBACK_RATES = [1, 0.5, 0.25];

@@ -35,7 +35,6 @@ export function EventExclusion({ event }: { event: RideEvent }): ReactElement {
             tone="neutral"
             title={t('event.exclusion.exclude')}
             subtitle={t('event.exclusion.excludeHint')}
-            trailing={null}
             isDisabled={isPending}
             onPress={() => setExcluded(true)}
           />

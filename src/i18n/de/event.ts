@@ -30,7 +30,7 @@ export const event: Translation<typeof english> = {
   },
   exclusion: {
     exclude: 'Kein Überholvorgang',
-    excludeHint: 'Nimmt eine Fehlmessung aus Statistik, Brennpunkten und ungesendeten Daten',
+    excludeHint: 'Fehlmessung aus der Statistik nehmen',
     excludedTitle: 'Als Fehlmessung markiert',
     excludedMessage: 'Sie zählt nicht für Statistik, Brennpunkte und ungesendete Daten.',
     restore: 'Wiederherstellen',

@@ -93,7 +93,8 @@ export const report: Translation<typeof english> = {
     title: 'Meldende Person',
     name: 'Name',
     address: 'Anschrift',
-    declaration: 'Ich versichere, dass die vorstehenden Angaben nach bestem Wissen richtig sind.',
+    declaration:
+      'Ich versichere, dass die Angaben in diesem Bericht (Kennung {{reference}}) nach bestem Wissen richtig sind.',
     placeAndDate: 'Ort, Datum',
     signature: 'Unterschrift',
   },

@@ -26,9 +26,10 @@ export const event = {
   },
   exclusion: {
     exclude: 'Not an overtake',
-    excludeHint: 'Leaves a false reading out of your stats, hotspots and unsent statistics',
+    excludeHint: 'Leave a false reading out of your stats',
     excludedTitle: 'Marked as not an overtake',
-    excludedMessage: 'It doesn’t count in your stats, hotspots or unsent statistics.',
+    excludedMessage:
+      'It doesn’t count in your stats, your hotspots or data you haven’t shared yet.',
     restore: 'Restore',
     excludedToast: 'No longer counted as an overtake',
     restoredToast: 'Counted as an overtake again',

@@ -84,7 +84,8 @@ export const report = {
     title: 'Reported by',
     name: 'Name',
     address: 'Address',
-    declaration: 'I confirm that the information above is correct to the best of my knowledge.',
+    declaration:
+      'I confirm that the information in this report (reference {{reference}}) is correct to the best of my knowledge.',
     placeAndDate: 'Place and date',
     signature: 'Signature',
   },

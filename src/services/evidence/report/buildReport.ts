@@ -79,7 +79,8 @@ function buildVideoSection(
   };
 }
 
-function buildReporterSection({ t, details }: SectionInput): ReportSection {
+/** The declaration names the reference, because the signature is not on the first page. */
+function buildReporterSection({ t, details }: SectionInput, reference: string): ReportSection {
   return {
     title: t('report.reporter.title'),
     rows: [
@@ -90,7 +91,7 @@ function buildReporterSection({ t, details }: SectionInput): ReportSection {
         t('report.notStated'),
       ),
     ],
-    paragraphs: [t('report.reporter.declaration')],
+    paragraphs: [t('report.reporter.declaration', { reference })],
     signatureLabels: {
       placeAndDate: t('report.reporter.placeAndDate'),
       signature: t('report.reporter.signature'),
@@ -107,6 +108,7 @@ export function buildReport(
   const t = context.i18n.getFixedT(reportLanguage);
   const formatter = context.formatters[reportLanguage];
   const input = { t, formatter, facts, details: details ?? EMPTY_REPORT_DETAILS };
+  const reference = formatReference(id);
   const sections = [
     buildIncidentSection(input, stillBase64),
     ...(facts.type === 'fall' ? [] : [buildLawSection(input)]),
@@ -115,13 +117,13 @@ export function buildReport(
     clip
       ? buildVideoSection(input, clip, `${formatExportName(context, draft)}.mp4`)
       : buildMissingVideoSection(input),
-    buildReporterSection(input),
+    buildReporterSection(input, reference),
   ];
   return {
     language: reportLanguage,
     title: t('report.title'),
     subtitle: t('report.subtitle'),
-    reference: t('report.reference', { reference: formatReference(id) }),
+    reference: t('report.reference', { reference }),
     savedOn: t('report.savedOn', {
       date: formatter.formatInstant(createdAt, 'fullDate', facts.utcOffsetMinutes),
     }),

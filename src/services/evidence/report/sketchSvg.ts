@@ -68,14 +68,13 @@ export function renderSketchSvg({ points }: RouteSketch, type: EventType): Marku
   const origin = { eastM: 0, northM: 0 };
   const projection = fitProjection([origin, ...points]);
   return markup`<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${WIDTH} ${HEIGHT}">
-    <rect width="${WIDTH}" height="${HEIGHT}" fill="${sketchStyle.background}"/>
     <polyline points="${points.map(projection.project).join(' ')}" fill="none"
       stroke="${sketchStyle.route}" stroke-width="${sketchStyle.routeWidth}"
       stroke-linecap="round" stroke-linejoin="round"/>
     ${renderArrowhead(points, projection)}
     <circle transform="translate(${projection.project(origin)})" r="${sketchStyle.markerRadius}"
       fill="${type === 'fall' ? colors.fallMarker : colors.closeOvertakeMarker}"
-      stroke="${sketchStyle.background}" stroke-width="1.5"/>
+      stroke="${sketchStyle.markerOutline}" stroke-width="1.5"/>
     ${renderLegend(projection)}
   </svg>`;
 }
