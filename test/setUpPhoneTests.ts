@@ -1,5 +1,4 @@
-import { notifyManager } from '@tanstack/react-query';
-import { act, configure } from '@testing-library/react-native';
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
@@ -18,7 +17,12 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 configure({ asyncUtilTimeout: 15_000 });
-notifyManager.setNotifyFunction((notify) => void act(notify));
+
+// The whole app runs on real timers and I/O, so React schedules its own updates as on a phone.
+// Testing Library still wraps renders and events in act().
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
 
 const LIBRARY_WARNINGS = [
   // react-native-toast-notifications still renders React Native's own SafeAreaView.
