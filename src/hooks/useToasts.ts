@@ -22,8 +22,9 @@ export function useToasts(): Toasts {
   const toast = useToast();
   return useMemo(() => {
     function showToast(message: string, type: keyof typeof TOAST_OPTIONS): void {
-      toast.hideAll();
-      toast.show(message, { type, ...TOAST_OPTIONS[type] });
+      if (!toast.isOpen(message)) {
+        toast.show(message, { id: message, type, ...TOAST_OPTIONS[type] });
+      }
       AccessibilityInfo.announceForAccessibility(message);
     }
     return {

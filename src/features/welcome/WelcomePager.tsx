@@ -27,14 +27,21 @@ export function WelcomePager({ pages, finalActions }: WelcomePagerProps): ReactE
   const { width } = useWindowDimensions();
   const isMotionReduced = useReducedMotion();
   const swiperRef = useRef<Onboarding>(null);
+  const scrollTargetRef = useRef(0);
   const [pageIndex, setPageIndex] = useState(0);
   const [pageHeight, setPageHeight] = useState<number>();
 
   const handleSwipe = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
-    setPageIndex((currentIndex) => viewableItems[0]?.index ?? currentIndex);
+    const index = viewableItems[0]?.index;
+    // A page that the scroll of "Next" only passes does not become the current one.
+    if (typeof index === 'number' && index >= scrollTargetRef.current) {
+      scrollTargetRef.current = 0;
+      setPageIndex(index);
+    }
   }, []);
 
   function showNextPage(): void {
+    scrollTargetRef.current = pageIndex + 1;
     swiperRef.current?.goToPage(pageIndex + 1, !isMotionReduced);
     setPageIndex(pageIndex + 1);
   }
@@ -56,6 +63,7 @@ export function WelcomePager({ pages, finalActions }: WelcomePagerProps): ReactE
           flatlistProps={{
             initialNumToRender: pages.length,
             keyboardShouldPersistTaps: 'handled',
+            onScrollBeginDrag: () => (scrollTargetRef.current = 0),
             onViewableItemsChanged: handleSwipe,
             renderItem: ({ item, index }) => (
               <View aria-hidden={index !== pageIndex} style={{ width, height: pageHeight }}>
