@@ -1,6 +1,5 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { RouteThumbnail } from '../../components/rides/RouteThumbnail';
 import {
@@ -9,24 +8,25 @@ import {
   Column,
   Divider,
   Icon,
-  Pill,
+  IconBadge,
   Row,
   Touchable,
   Typography,
+  type IconName,
 } from '../../components/ui';
 import { useImportedRide } from '../../hooks/useFileImport';
 import { useFormatter } from '../../hooks/useFormatter';
 import { describeError } from '../../i18n/describeError';
 import type { FileImportEntry, FileResult, RideFileResult } from '../../stores/fileImportStore';
-import type { Tone } from '../../theme';
+import { tones, type Tone } from '../../theme';
 
-const STATUS_TONES: Record<FileResult['status'], Tone> = {
-  waiting: 'neutral',
-  importing: 'primary',
-  imported: 'success',
-  duplicate: 'neutral',
-  refused: 'danger',
-  skipped: 'warning',
+const STATUS_BADGES: Record<FileResult['status'], { icon: IconName; tone: Tone }> = {
+  waiting: { icon: 'time-outline', tone: 'neutral' },
+  importing: { icon: 'download-outline', tone: 'primary' },
+  imported: { icon: 'checkmark', tone: 'success' },
+  duplicate: { icon: 'checkmark-done', tone: 'neutral' },
+  refused: { icon: 'close', tone: 'danger' },
+  skipped: { icon: 'remove', tone: 'warning' },
 };
 
 interface FileResultCardProps {
@@ -36,18 +36,18 @@ interface FileResultCardProps {
 
 function FileHeading({ entry: { fileName, result } }: { entry: FileImportEntry }): ReactElement {
   const { t } = useTranslation();
+  const badge = STATUS_BADGES[result.status];
   return (
-    <Row gap="sm" justify="space-between" canWrap>
-      <Row gap="sm" style={styles.fileName}>
-        <Icon name="document-text-outline" color="textMuted" />
-        <Typography variant="label" weight="medium" numberOfLines={2} ellipsizeMode="middle">
+    <Row gap="md">
+      <IconBadge {...badge} />
+      <Column isFlexible>
+        <Typography variant="label" weight="medium" numberOfLines={2}>
           {fileName}
         </Typography>
-      </Row>
-      <Pill
-        label={t(`rideFiles.import.statuses.${result.status}`)}
-        tone={STATUS_TONES[result.status]}
-      />
+        <Typography variant="label" color={tones[badge.tone].icon}>
+          {t(`rideFiles.import.statuses.${result.status}`)}
+        </Typography>
+      </Column>
     </Row>
   );
 }
@@ -85,7 +85,7 @@ function RideCard({
   onOpenRide,
 }: FileResultCardProps & { result: RideFileResult }): ReactElement {
   const { t } = useTranslation();
-  const { formatInstant, formatDistance } = useFormatter();
+  const { formatInstant, formatDistance, formatDuration } = useFormatter();
   const ride = useImportedRide(result.ride);
   if (!ride) {
     return <StaticCard entry={entry} message={t('rideFiles.import.rideDeleted')} />;
@@ -93,7 +93,7 @@ function RideCard({
 
   const date = formatInstant(ride.startedAt, 'weekdayDateTime', ride.utcOffsetMinutes);
   const overtakes = t('rideFiles.import.overtakeCount', { count: ride.overtakeCount });
-  const figures = `${formatDistance(ride.distanceM)} · ${overtakes}`;
+  const extent = `${formatDistance(ride.distanceM)} · ${formatDuration(ride.durationS)}`;
   const notes = [
     ...(ride.hasRebuiltTimes ? [t('rideFiles.import.rebuiltTimes')] : []),
     ...(result.hasCutOffLine ? [t('rideFiles.import.cutOffLine')] : []),
@@ -102,7 +102,7 @@ function RideCard({
 
   return (
     <Touchable
-      aria-label={[entry.fileName, status, date, figures, ...notes].join(', ')}
+      aria-label={[entry.fileName, status, date, extent, overtakes, ...notes].join(', ')}
       onPress={() => onOpenRide(ride.id)}
       style={cardStyles.light}
     >
@@ -110,10 +110,13 @@ function RideCard({
       <Divider />
       <Row gap="md">
         <RouteThumbnail ride={ride} />
-        <Column isFlexible gap="xxs">
+        <Column isFlexible>
           <Typography weight="medium">{date}</Typography>
           <Typography variant="label" color="textMuted">
-            {figures}
+            {extent}
+          </Typography>
+          <Typography variant="label" color="textMuted">
+            {overtakes}
           </Typography>
         </Column>
         <Icon name="chevron-forward" color="textMuted" />
@@ -140,5 +143,3 @@ export const FileResultCard = memo(function FileResultCard(props: FileResultCard
       return <StaticCard entry={props.entry} />;
   }
 });
-
-const styles = StyleSheet.create({ fileName: { flexShrink: 1 } });

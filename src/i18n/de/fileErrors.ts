@@ -49,7 +49,7 @@ export const fileErrors: Record<FileErrorKind, ErrorText> = {
   fileDateInvalid: {
     title: 'Ein Datum ist unklar',
     message:
-      'In Zeile {{line}} steht das Datum „{{value}}“. Leeway liest Angaben wie 31.01.2027 oder 2027-01-31 und rät nicht.',
+      'In Zeile {{line}} steht das Datum „{{value}}“. Leeway liest Angaben wie 31.01.2027 oder 2027\u201101\u201131 und rät nicht.',
   },
   fileTimeInvalid: {
     title: 'Eine Uhrzeit ist unklar',

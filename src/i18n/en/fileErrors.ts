@@ -46,7 +46,7 @@ export const fileErrors: Record<FileErrorKind, ErrorText> = {
   fileDateInvalid: {
     title: 'A date is unclear',
     message:
-      'Line {{line}} has the date “{{value}}”. Leeway reads dates written like 31.01.2027 or 2027-01-31, and doesn’t guess.',
+      'Line {{line}} has the date “{{value}}”. Leeway reads dates written like 31.01.2027 or 2027\u201101\u201131, and doesn’t guess.',
   },
   fileTimeInvalid: {
     title: 'A time is unclear',

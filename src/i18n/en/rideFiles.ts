@@ -12,7 +12,7 @@ export const rideFiles = {
     showRides: 'Show rides',
     progress: 'Importing file {{position}} of {{total}}',
     progressLabel: 'Import progress',
-    leaveHint: 'Leaving this screen stops the import. Finished rides stay.',
+    leaveHint: 'Leaving this screen stops the import.',
     finished: 'Import finished',
     stopped: 'Import stopped',
     importedCount_one: '{{count}} ride imported',

@@ -61,11 +61,16 @@ function findTimeSpan(
   samples: Sample[],
   { getInstant }: Timing,
 ): Pick<UnitRide, 'startedAt' | 'endedAt'> {
-  const instants = samples.map(getInstant).filter((instant) => instant !== null);
-  return {
-    startedAt: instants.reduce((earliest, instant) => Math.min(earliest, instant)),
-    endedAt: instants.reduce((latest, instant) => Math.max(latest, instant)),
-  };
+  let startedAt = Infinity;
+  let endedAt = -Infinity;
+  for (const sample of samples) {
+    const instant = getInstant(sample);
+    if (instant !== null) {
+      startedAt = Math.min(startedAt, instant);
+      endedAt = Math.max(endedAt, instant);
+    }
+  }
+  return { startedAt, endedAt };
 }
 
 function assertRideSize(pointCount: number, eventCount: number): void {

@@ -37,35 +37,31 @@ export function createRowError(
 
 /** Returns a function that converts a row of the file, and throws for a field that is invalid. */
 export function createSampleParser({ columns, names, isFormat1 }: Header): (row: CsvRow) => Sample {
-  // Nearly every row repeats the date of the row before it.
-  const midnightsByDate = new Map<string, number>();
-
-  function parseCachedDate(field: string): number {
-    const midnight = midnightsByDate.get(field) ?? parseDate(field);
-    midnightsByDate.set(field, midnight);
-    return midnight;
-  }
-
   /** Returns a function that reads one column, and gives null for an empty field. */
   function createReader(
     index: number,
     parse: (field: string) => number,
     { min = -Infinity, max = Infinity, kind = 'fileValueInvalid' as FileErrorKind } = {},
   ): (row: CsvRow) => number | null {
+    // The date and the flags nearly always repeat the row before.
+    let previousField: string | undefined = '';
+    let previousValue: number | null = null;
     return (row) => {
-      const field = index === -1 ? '' : row.fields[index]?.trim();
-      if (!field) {
-        return null;
+      const rawField = index === -1 ? '' : row.fields[index];
+      if (rawField !== previousField) {
+        const field = rawField?.trim() ?? '';
+        const value = field === '' ? null : parse(field);
+        if (value !== null && !(value >= min && value <= max)) {
+          throw createRowError(kind, row, { column: names[index], value: shortenValue(field) });
+        }
+        previousField = rawField;
+        previousValue = value;
       }
-      const value = parse(field);
-      if (!(value >= min && value <= max)) {
-        throw createRowError(kind, row, { column: names[index], value: shortenValue(field) });
-      }
-      return value;
+      return previousValue;
     };
   }
 
-  const readMidnight = createReader(columns.date, parseCachedDate, { kind: 'fileDateInvalid' });
+  const readMidnight = createReader(columns.date, parseDate, { kind: 'fileDateInvalid' });
   const readTimeOfDayMs = createReader(columns.time, parseTimeOfDayMs, { kind: 'fileTimeInvalid' });
   const readMillis = createReader(columns.millis, parseInteger, { min: 0, max: MAX_MILLIS });
   const readLatitude = createReader(columns.latitude, parseDecimal, { min: -90, max: 90 });

@@ -1,15 +1,15 @@
 /** Each parser takes a trimmed field, and returns NaN when it is not in a supported form. */
 
-const DECIMAL = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/i;
+const DECIMAL = /^[+-]?\d+(?:[.,]\d*)?(?:e[+-]?\d+)?$/i;
 /** A spreadsheet can append ".0" or ",00". "5.000" and "5,000" may mean 5000, so they fail. */
-const INTEGER = /^[+-]?\d+([.,]00?)?$/;
+const INTEGER = /^[+-]?\d+(?:[.,]00?)?$/;
 const DAY_FIRST_DATE = /^(\d{1,2})\.(\d{1,2})\.(\d{4})$/;
 const YEAR_FIRST_DATE = /^(\d{4})[-/](\d{1,2})[-/](\d{1,2})$/;
-const TIME_OF_DAY = /^([01]?\d|2[0-3]):([0-5]\d):([0-5]\d)([.,]0+)?$/;
+const TIME_OF_DAY = /^([01]?\d|2[0-3]):([0-5]\d):([0-5]\d)(?:[.,]0+)?$/;
 const MAX_QUOTED_LENGTH = 40;
 
 export function parseDecimal(field: string): number {
-  return DECIMAL.test(field) ? Number(field.replace(',', '.')) : NaN;
+  return DECIMAL.test(field) ? Number.parseFloat(field.replace(',', '.')) : NaN;
 }
 
 export function parseInteger(field: string): number {
