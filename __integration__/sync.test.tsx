@@ -36,7 +36,7 @@ async function selectColumn(platform: TestPlatform, table: string, column: strin
 }
 
 describe('a clean sync', () => {
-  it('check 4: brings 2 rides and 3 ready clips, and ends on Rides', async () => {
+  it('acceptance check 4: brings 2 rides and 3 ready clips, and ends on Rides', async () => {
     const { platform } = await startSync();
     await screen.findByText(CLEAN_SYNC_TOAST);
     expect(await screen.findAllByRole('button', { name: RIDE_CARD })).toHaveLength(2);
@@ -44,7 +44,7 @@ describe('a clean sync', () => {
     expect(platform.system.playSuccessHaptic).toHaveBeenCalledTimes(1);
   });
 
-  it('check 5: brings no new ride the second time', async () => {
+  it('acceptance check 5: brings no new ride the second time', async () => {
     const { platform } = await startSync();
     await screen.findByText(CLEAN_SYNC_TOAST);
     await press('Sync');
@@ -99,7 +99,7 @@ describe('during the transfer', () => {
     await startStalledSync();
     await press('Cancel');
     expect(await screen.findByText('Sync cancelled')).toBeOnTheScreen();
-    expect(screen.getByText('2 still waiting')).toBeOnTheScreen();
+    expect(screen.getByText('2 videos still waiting')).toBeOnTheScreen();
   });
 
   it('asks before the back button stops the sync', async () => {
@@ -117,15 +117,25 @@ describe('during the transfer', () => {
 describe('the result', () => {
   it('names a failed clip, which a retry completes', async () => {
     await startSync('droppedTransfer');
-    await screen.findByText('1 failed');
+    await screen.findByText('1 video failed');
     await screen.findByText(/^The transfer was interrupted/);
     await press('Try again');
     expect(await screen.findByText('1 video synced')).toBeOnTheScreen();
   });
 
+  it('leaves a failed clip to Event detail, whose retry returns to the video', async () => {
+    await startSync('droppedTransfer');
+    await press('Show rides');
+    await press(/2 close overtakes/);
+    await press(/^Close overtake · 120\scm/);
+    await press('Retry');
+    await screen.findByText('1 video synced');
+    expect(await screen.findByRole('button', { name: 'Next frame' })).toBeOnTheScreen();
+  });
+
   it('gives the reason for a skipped ride, and offers no retry', async () => {
     await startSync('malformedRide');
-    await screen.findByText('1 skipped');
+    await screen.findByText('1 ride skipped');
     expect(await screen.findByText(/^The ride’s data is damaged/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Try again' })).toBeNull();
   });

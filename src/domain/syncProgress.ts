@@ -69,30 +69,33 @@ export interface SyncProgress {
   transfer: TransferProgress;
 }
 
+export interface OutcomeCounts {
+  copied: number;
+  /** No retry can bring these. */
+  skipped: number;
+  failed: number;
+  /** The sync ended before these. */
+  waiting: number;
+}
+
 export interface SyncSummary {
-  importedRideCount: number;
-  readyClipCount: number;
-  /** Rides and clips that no retry can bring. */
-  skippedCount: number;
-  failedCount: number;
-  /** Rides and clips that the sync did not reach. */
-  waitingCount: number;
+  rides: OutcomeCounts;
+  clips: OutcomeCounts;
+}
+
+function countOutcomes(items: (SyncRide | SyncClip)[]): OutcomeCounts {
+  const countStatuses = (...statuses: (SyncRide | SyncClip)['status'][]): number =>
+    items.filter(({ status }) => statuses.includes(status)).length;
+  return {
+    copied: countStatuses('imported', 'ready'),
+    skipped: countStatuses('skipped', 'overwritten'),
+    failed: countStatuses('failed'),
+    waiting: countStatuses('waiting'),
+  };
 }
 
 export function summarizeSync(rides: SyncRide[]): SyncSummary {
-  const statuses = rides.flatMap(({ status, clips }) => [
-    status,
-    ...clips.map((clip) => clip.status),
-  ]);
-  const countStatus = (expected: (typeof statuses)[number]): number =>
-    statuses.filter((status) => status === expected).length;
-  return {
-    importedRideCount: countStatus('imported'),
-    readyClipCount: countStatus('ready'),
-    skippedCount: countStatus('skipped') + countStatus('overwritten'),
-    failedCount: countStatus('failed'),
-    waitingCount: countStatus('waiting'),
-  };
+  return { rides: countOutcomes(rides), clips: countOutcomes(rides.flatMap(({ clips }) => clips)) };
 }
 
 export function hasProblem(ride: SyncRide): boolean {

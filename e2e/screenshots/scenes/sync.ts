@@ -14,8 +14,8 @@ const LINK_ERRORS: [ScenarioName, ErrorKind][] = [
   ['wrongUnit', 'wrongUnit'],
   ['localNetworkDenied', 'localNetworkDenied'],
 ];
-/** Longer than the app's own wait for the unit after a join. */
-const LINK_ERROR_TIMEOUT_MS = 60_000;
+/** Longer than the app's wait for the unit after a join, and than one clip on the slow link. */
+const LONG_WAIT_MS = 60_000;
 
 /** Starts on Devices. */
 async function startSync(session: Session, scenario?: ScenarioName): Promise<void> {
@@ -57,7 +57,7 @@ export const scenes: Scene[] = [
       await pairUnit(session);
       for (const [scenario, kind] of LINK_ERRORS) {
         await startSync(session, scenario);
-        await page.getByText(t(`errors.${kind}.title`)).waitFor({ timeout: LINK_ERROR_TIMEOUT_MS });
+        await page.getByText(t(`errors.${kind}.title`)).waitFor({ timeout: LONG_WAIT_MS });
         await capture(`error-${kind}`);
         await press(session, t('common.back'));
       }
@@ -71,7 +71,7 @@ export const scenes: Scene[] = [
       await startSync(session, 'slowLink');
       await page
         .getByText(t('sync.copyingClip', { number: 2, total: 3 }))
-        .waitFor({ timeout: LINK_ERROR_TIMEOUT_MS });
+        .waitFor({ timeout: LONG_WAIT_MS });
       simulator.link.bytesPerSecond = 1_000_000;
       await waitForText(session, t('sync.clipStatus.ready'));
       await captureScrolled('copying');
@@ -99,7 +99,7 @@ export const scenes: Scene[] = [
       simulator.setScenario('commuter');
       simulator.injectFault({ kind: 'stall', path: '/v1/rides/', skipCount: 2 });
       await startSync(session);
-      await waitForText(session, t('sync.rideStatus.imported'));
+      await waitForText(session, ` · ${t('sync.rideStatus.imported')}`);
       await capture('importing');
     },
   },

@@ -8,6 +8,7 @@ import { MIN_FREE_BYTES, type SyncSummary } from '../../domain/syncProgress';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { ErrorKind } from '../../lib/errors';
+import { describeMissingItems } from './describeSummary';
 
 interface ResultHeaderProps {
   summary: SyncSummary;
@@ -65,18 +66,8 @@ function InterruptionNotice({ errorKind }: { errorKind: ErrorKind }): ReactEleme
 export function ResultHeader({ summary, errorKind }: ResultHeaderProps): ReactElement {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
-  const { importedRideCount, readyClipCount, skippedCount, failedCount, waitingCount } = summary;
   const title = t(`sync.result.${getOutcome(errorKind)}`);
-  const details = (
-    [
-      ['failed', failedCount],
-      ['skipped', skippedCount],
-      ['waiting', waitingCount],
-    ] as const
-  )
-    .filter(([, count]) => count > 0)
-    .map(([status, count]) => t(`sync.result.${status}`, { total: formatNumber(count) }))
-    .join(' · ');
+  const details = describeMissingItems(summary, t);
   useAnnouncement(`${title}. ${details}`);
 
   return (
@@ -94,8 +85,8 @@ export function ResultHeader({ summary, errorKind }: ResultHeaderProps): ReactEl
         </Column>
         <StatStrip
           stats={[
-            { label: t('sync.stats.rides'), value: formatNumber(importedRideCount) },
-            { label: t('sync.stats.clips'), value: formatNumber(readyClipCount) },
+            { label: t('sync.stats.rides'), value: formatNumber(summary.rides.copied) },
+            { label: t('sync.stats.clips'), value: formatNumber(summary.clips.copied) },
           ]}
         />
       </Card>

@@ -19,7 +19,7 @@ export function ResultView({
   const leaveSync = useLeaveSync(session.request);
   const { rides, errorKind } = useSyncProgress(session, (progress) => progress);
   const summary = summarizeSync(rides);
-  const canRetry = errorKind !== null || summary.failedCount > 0;
+  const canRetry = errorKind !== null || summary.rides.failed + summary.clips.failed > 0;
   const isSingleClip = session.request.clipId !== undefined;
 
   const footer = (

@@ -1,21 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, ListItem, Pill, ProgressBar, Row, Typography } from '../../components/ui';
+import { Column, ListItem, Pill, ProgressBar, Typography } from '../../components/ui';
 import type { SyncClip } from '../../domain/syncProgress';
 import { useFormatter } from '../../hooks/useFormatter';
 import { useSyncProgress, type SyncSession } from '../../hooks/useSync';
-import type { Tone } from '../../theme';
-import { FailureReason } from './FailureReason';
-
-const STATUS_TONES: Record<SyncClip['status'], Tone> = {
-  waiting: 'neutral',
-  copying: 'primary',
-  verifying: 'primary',
-  ready: 'success',
-  failed: 'danger',
-  overwritten: 'warning',
-};
+import { FailedItem } from './FailedItem';
 
 interface SyncClipItemProps {
   session: SyncSession;
@@ -59,13 +49,16 @@ export function SyncClipItem(props: SyncClipItemProps): ReactElement {
   if (status === 'copying') {
     return <CopyingClipItem {...props} />;
   }
-  const pill = <Pill label={t(`sync.clipStatus.${status}`)} tone={STATUS_TONES[status]} />;
+  const statusLabel = t(`sync.clipStatus.${status}`);
   if (errorKind !== null) {
     return (
-      <ListItem icon="videocam-off-outline" tone={STATUS_TONES[status]} title={title}>
-        <FailureReason errorKind={errorKind} />
-        <Row>{pill}</Row>
-      </ListItem>
+      <FailedItem
+        icon="videocam-off-outline"
+        title={title}
+        statusLabel={statusLabel}
+        errorKind={errorKind}
+        canRetry={status === 'failed'}
+      />
     );
   }
   return (
@@ -74,7 +67,7 @@ export function SyncClipItem(props: SyncClipItemProps): ReactElement {
       tone={status === 'waiting' ? 'neutral' : 'primary'}
       title={title}
       subtitle={formatBytes(sizeBytes)}
-      trailing={pill}
+      trailing={<Pill label={statusLabel} tone={status === 'ready' ? 'success' : 'neutral'} />}
     />
   );
 }

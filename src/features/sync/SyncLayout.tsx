@@ -8,7 +8,7 @@ import type { SyncSession } from '../../hooks/useSync';
 /** What the Sync screen hands to the view of each stage. */
 export interface SyncViewProps {
   session: SyncSession;
-  /** Undefined while it loads, and for a forgotten unit. */
+  /** Undefined while it loads. */
   device: Device | undefined;
 }
 

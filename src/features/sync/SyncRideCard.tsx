@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
 import { RouteThumbnail } from '../../components/rides/RouteThumbnail';
-import { Icon, ListGroup, ListItem, Pill, Row } from '../../components/ui';
+import { Icon, ListGroup, ListItem } from '../../components/ui';
 import type { SyncRide } from '../../domain/syncProgress';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { SyncSession } from '../../hooks/useSync';
 import { colors, sizes } from '../../theme';
-import { FailureReason } from './FailureReason';
+import { FailedItem } from './FailedItem';
 import { SyncClipItem } from './SyncClipItem';
 
 const RIDE_WITHOUT_ROUTE = { thumbnail: [] };
@@ -25,26 +25,25 @@ function StatusIndicator({ status }: Pick<SyncRide, 'status'>): ReactElement | n
 function RideItem({ listedStartedAt, status, errorKind, ride }: SyncRide): ReactElement {
   const { t } = useTranslation();
   const { formatDistance, formatInstant } = useFormatter();
-  const statusText = t(`sync.rideStatus.${status}`);
-  const title = ride
-    ? `${formatInstant(ride.startedAt, 'weekdayDate', ride.utcOffsetMinutes)} · ${formatDistance(ride.distanceM)}`
-    : formatInstant(listedStartedAt, 'weekdayDateTime');
+  const statusLabel = t(`sync.rideStatus.${status}`);
+  const startedAt = ride ? ride.startedAt : listedStartedAt;
+  const title = formatInstant(startedAt, 'weekdayDateTime', ride?.utcOffsetMinutes);
   if (errorKind !== null) {
-    const tone = status === 'skipped' ? 'warning' : 'danger';
     return (
-      <ListItem icon="bicycle-outline" tone={tone} title={title}>
-        <FailureReason errorKind={errorKind} />
-        <Row>
-          <Pill label={statusText} tone={tone} />
-        </Row>
-      </ListItem>
+      <FailedItem
+        icon="bicycle-outline"
+        title={title}
+        statusLabel={statusLabel}
+        errorKind={errorKind}
+        canRetry={status === 'failed'}
+      />
     );
   }
   return (
     <ListItem
       leading={<RouteThumbnail ride={ride ?? RIDE_WITHOUT_ROUTE} />}
       title={title}
-      subtitle={statusText}
+      subtitle={ride ? `${formatDistance(ride.distanceM)} · ${statusLabel}` : statusLabel}
       trailing={<StatusIndicator status={status} />}
     />
   );

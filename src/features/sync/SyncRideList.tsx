@@ -13,24 +13,27 @@ const FIXED_SCROLL_POSITION = { disabled: true };
 interface SyncRideListProps {
   session: SyncSession;
   header: ReactElement;
+  footer?: ReactElement;
 }
 
-export function SyncRideList({ session, header }: SyncRideListProps): ReactElement {
+export function SyncRideList({ session, header, footer }: SyncRideListProps): ReactElement {
   const rides = useSyncProgress(session, (progress) => progress.rides);
   return (
     <FlashList
       data={rides}
       keyExtractor={(ride) => ride.deviceRideId}
       renderItem={({ item }) => (
-        <View style={styles.card}>
+        <View style={styles.spaced}>
           <SyncRideCard session={session} syncRide={item} />
         </View>
       )}
       ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={styles.spaced}
       maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       contentContainerStyle={useContentPadding(true)}
     />
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingTop: spacing.md } });
+const styles = StyleSheet.create({ spaced: { paddingTop: spacing.md } });

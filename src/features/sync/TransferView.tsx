@@ -9,17 +9,21 @@ import { TransferHero } from './TransferHero';
 
 export function TransferView({ session, device }: SyncViewProps): ReactElement {
   const { t } = useTranslation();
-  const footer = (
-    <>
-      <Typography variant="label" color="textMuted" align="center">
-        {t('sync.cancelHint')}
-      </Typography>
-      <Button label={t('common.cancel')} variant="secondary" onPress={session.cancel} />
-    </>
+  const cancelButton = (
+    <Button label={t('common.cancel')} variant="secondary" onPress={session.cancel} />
+  );
+  const cancelHint = (
+    <Typography variant="label" color="textMuted" align="center">
+      {t('sync.cancelHint')}
+    </Typography>
   );
   return (
-    <SyncLayout device={device} isScrollable={false} footer={footer}>
-      <SyncRideList session={session} header={<TransferHero session={session} />} />
+    <SyncLayout device={device} isScrollable={false} footer={cancelButton}>
+      <SyncRideList
+        session={session}
+        header={<TransferHero session={session} />}
+        footer={cancelHint}
+      />
       <LeaveSyncGuard />
     </SyncLayout>
   );

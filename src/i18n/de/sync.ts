@@ -4,11 +4,11 @@ import type { Translation } from '../translation';
 export const sync: Translation<typeof english> = {
   title: 'Sync',
   connecting: {
-    title: 'Verbindung wird aufgebaut …',
+    title: 'Leeway verbindet sich\u00a0…',
     hint: 'Lass das Gerät eingeschaltet und nah an deinem Handy.',
   },
   joining: {
-    title: 'Wechsel ins WLAN des Geräts …',
+    title: 'Leeway wechselt ins WLAN\u00a0…',
     hint: 'Wenn dein Handy fragt, stimme zu. Nach dem Sync bist du wieder in deinem Netz.',
   },
   location: {
@@ -23,7 +23,7 @@ export const sync: Translation<typeof english> = {
     waiting: 'Leeway wartet auf das Gerät und macht dann von allein weiter.',
     openSettings: 'WLAN-Einstellungen öffnen',
     stepsTitle: 'So geht’s',
-    choose: 'Wähle {{network}} in den WLAN-Einstellungen',
+    choose: 'Wähle {{network}} in den Einstellungen',
     chooseHint:
       'Kopiere vorher das Passwort und füge es dort ein. Bleib verbunden, auch wenn es dort kein Internet gibt.',
     return: 'Kehre zu Leeway zurück',
@@ -45,8 +45,8 @@ export const sync: Translation<typeof english> = {
   cancelHint: 'Du kannst abbrechen. Der nächste Sync macht hier weiter.',
   rideStatus: {
     waiting: 'Wartet',
-    importing: 'Wird importiert …',
-    imported: 'Fahrt importiert',
+    importing: 'Wird importiert\u00a0…',
+    imported: 'Importiert',
     importedEarlier: 'Schon importiert',
     skipped: 'Fahrt übersprungen',
     failed: 'Import fehlgeschlagen',
@@ -72,27 +72,23 @@ export const sync: Translation<typeof english> = {
     cancelled: 'Sync abgebrochen',
     paused: 'Sync pausiert',
     stopped: 'Sync unterbrochen',
-    skipped: '{{total}} übersprungen',
-    failed: '{{total}} fehlgeschlagen',
-    waiting: '{{total}} noch offen',
+    skipped: '{{items}} übersprungen',
+    failed: '{{items}} fehlgeschlagen',
+    waiting: '{{items}} noch offen',
     storageHint:
       'Leeway lässt mindestens {{size}} frei. Schaffe Platz und setze den Sync dann fort.',
     freeUpSpace: 'Speicher freigeben',
     continue: 'Sync fortsetzen',
     showRides: 'Fahrten ansehen',
   },
-  unpaired: {
-    title: 'Dieses Gerät ist nicht gekoppelt',
-    message: 'Kopple es erneut, um seine Fahrten und Videos zu kopieren.',
-  },
   rideCount_one: '{{count}} Fahrt',
   rideCount_other: '{{count}} Fahrten',
   clipCount_one: '{{count}} Video',
   clipCount_other: '{{count}} Videos',
+  ridesAndClips: '{{rides}} und {{clips}}',
   done: {
     title: 'Sync abgeschlossen',
     nothingNew: 'Alles ist auf dem neuesten Stand',
-    oneKind: '{{items}} synchronisiert',
-    bothKinds: '{{rides}} und {{clips}} synchronisiert',
+    synced: '{{items}} synchronisiert',
   },
 };

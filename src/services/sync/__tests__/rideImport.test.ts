@@ -46,7 +46,7 @@ describe('a deleted ride', () => {
   async function setUpDeletedRide() {
     const app = await setUpSync();
     await app.runSync();
-    await app.rides.deleteRide((await app.getClip('c-15')).rideId);
+    await app.deletion.deleteRide((await app.getClip('c-15')).rideId);
     return app;
   }
 
@@ -100,7 +100,7 @@ it('gives a ride with an unset clock no date', async () => {
 
 it('imports a ride without positions', async () => {
   const app = await setUpSync({ scenario: 'missingData' });
-  expect(summarizeSync((await app.runSync()).rides).importedRideCount).toBe(2);
+  expect(summarizeSync((await app.runSync()).rides).rides.copied).toBe(2);
 });
 
 it('pauses before the first ride below 200 MB of free space', async () => {
@@ -141,6 +141,6 @@ it('publishes progress in batches, not for each ride', async () => {
   const session = app.startSync();
   const onProgress = jest.fn();
   session.store.subscribe(onProgress);
-  expect(summarizeSync((await session.run()).rides).importedRideCount).toBe(rideCount);
+  expect(summarizeSync((await session.run()).rides).rides.copied).toBe(rideCount);
   expect(onProgress.mock.calls.length).toBeLessThan(rideCount);
 });
