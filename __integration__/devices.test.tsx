@@ -199,7 +199,7 @@ describe('Device detail', () => {
     await press('Out of town', 'radio');
     await press('Save');
     expect(
-      await screen.findByRole('button', { name: /Pending until the next sync, 200.cm$/ }),
+      await screen.findByRole('button', { name: /Pending until next sync, 200.cm$/ }),
     ).toBeOnTheScreen();
   });
 

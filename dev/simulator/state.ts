@@ -1,18 +1,13 @@
 import type { UnitRide } from '../../protocol/unit';
 import { DEFAULT_THRESHOLD_CM } from '../../src/domain/overtakes';
+import type { UnitInfo } from '../../src/services/unit/types';
 import type { RadioOperationName } from '../radios/controlProtocol';
 import type { ArmedFault } from './httpFaults';
 
-export interface SimulatedUnit {
+export interface SimulatedUnit extends UnitInfo {
   bleId: string;
   name: string;
   rssiDbm: number;
-  serialNumber: string;
-  firmware: string;
-  batteryPct: number;
-  wifiSsid: string;
-  wifiPassword: string;
-  thresholdCm: number;
   isAccessPointOn: boolean;
   isBluetoothConnected: boolean;
 }

@@ -78,7 +78,7 @@ export const devices = {
     legalHint: 'In Germany, drivers must leave 150 cm in town and 200 cm out of town.',
     writing: 'Sending to the unit…',
     pendingValue: '{{threshold}} pending',
-    pendingHint: 'Pending until the next sync',
+    pendingHint: 'Pending until next sync',
     outcome: {
       written: 'Threshold set to {{threshold}}',
       pending: 'Saved. The unit is out of reach and gets {{threshold}} at the next sync.',
