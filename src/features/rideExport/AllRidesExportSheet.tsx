@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListGroup, ListItem, Notice, Sheet } from '../../components/ui';
+import { Button, ListGroup, ListItem, Notice } from '../../components/ui';
 import { useExportableRideCount, useExportAllRides } from '../../hooks/useRideExport';
 import { ExportActions } from './ExportActions';
 import { ExportProgress } from './ExportProgress';
+import { ExportSheet } from './ExportSheet';
 
 interface AllRidesExportSheetProps {
   isOpen: boolean;
@@ -16,21 +17,16 @@ export function AllRidesExportSheet({ isOpen, onClose }: AllRidesExportSheetProp
   const mutation = useExportAllRides(onClose);
   const hasNoRides = useExportableRideCount().data === 0;
 
-  function handleClose(): void {
-    mutation.reset();
-    onClose();
-  }
-
   return (
-    <Sheet
+    <ExportSheet
       isOpen={isOpen}
-      onClose={handleClose}
-      isDismissible={!mutation.isPending}
+      onClose={onClose}
+      mutation={mutation}
       title={t('rideFiles.export.allRides.title')}
       message={t(`rideFiles.export.allRides.${hasNoRides ? 'empty' : 'message'}`)}
     >
       {hasNoRides ? (
-        <Button label={t('common.close')} variant="secondary" onPress={handleClose} />
+        <Button label={t('common.close')} variant="secondary" onPress={onClose} />
       ) : (
         <>
           <ListGroup>
@@ -53,6 +49,6 @@ export function AllRidesExportSheet({ isOpen, onClose }: AllRidesExportSheetProp
           {mutation.isPending ? <ExportProgress /> : <ExportActions mutation={mutation} />}
         </>
       )}
-    </Sheet>
+    </ExportSheet>
   );
 }

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice, Sheet } from '../../components/ui';
+import { Notice } from '../../components/ui';
 import { useExportRide } from '../../hooks/useRideExport';
 import { ExportActions } from './ExportActions';
+import { ExportSheet } from './ExportSheet';
 
 interface RideExportSheetProps {
   rideId: string;
@@ -15,21 +16,16 @@ export function RideExportSheet({ rideId, isOpen, onClose }: RideExportSheetProp
   const { t } = useTranslation();
   const mutation = useExportRide(rideId, onClose);
 
-  function handleClose(): void {
-    mutation.reset();
-    onClose();
-  }
-
   return (
-    <Sheet
+    <ExportSheet
       isOpen={isOpen}
-      onClose={handleClose}
-      isDismissible={!mutation.isPending}
+      onClose={onClose}
+      mutation={mutation}
       title={t('rideFiles.export.ride.title')}
       message={t('rideFiles.export.ride.message')}
     >
       <Notice tone="warning" icon="location-outline" message={t('rideFiles.export.ride.warning')} />
       <ExportActions mutation={mutation} />
-    </Sheet>
+    </ExportSheet>
   );
 }
