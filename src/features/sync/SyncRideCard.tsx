@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 
@@ -6,7 +6,7 @@ import { RouteThumbnail } from '../../components/rides/RouteThumbnail';
 import { Icon, ListGroup, ListItem } from '../../components/ui';
 import type { SyncRide } from '../../domain/syncProgress';
 import { useFormatter } from '../../hooks/useFormatter';
-import type { SyncSession } from '../../hooks/useSync';
+import { useSyncProgress, type SyncSession } from '../../hooks/useSync';
 import { colors, sizes } from '../../theme';
 import { FailedItem } from './FailedItem';
 import { SyncClipItem } from './SyncClipItem';
@@ -49,13 +49,17 @@ function RideItem({ listedStartedAt, status, errorKind, ride }: SyncRide): React
   );
 }
 
-export const SyncRideCard = memo(function SyncRideCard({
+export function SyncRideCard({
   session,
-  syncRide,
+  index,
 }: {
   session: SyncSession;
-  syncRide: SyncRide;
-}) {
+  index: number;
+}): ReactElement | null {
+  const syncRide = useSyncProgress(session, ({ rides }) => rides[index]);
+  if (!syncRide) {
+    return null;
+  }
   return (
     <ListGroup>
       <RideItem {...syncRide} />
@@ -69,4 +73,4 @@ export const SyncRideCard = memo(function SyncRideCard({
       ))}
     </ListGroup>
   );
-});
+}

@@ -1,14 +1,11 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useContentPadding } from '../../components/ui';
 import { useSyncProgress, type SyncSession } from '../../hooks/useSync';
 import { spacing } from '../../theme';
 import { SyncRideCard } from './SyncRideCard';
-
-/** Rides move when a stage changes, and the list must not scroll after them. */
-const FIXED_SCROLL_POSITION = { disabled: true };
 
 interface SyncRideListProps {
   session: SyncSession;
@@ -17,20 +14,21 @@ interface SyncRideListProps {
 }
 
 export function SyncRideList({ session, header, footer }: SyncRideListProps): ReactElement {
-  const rides = useSyncProgress(session, (progress) => progress.rides);
+  // Each card subscribes to its own ride, because new data makes the list lay out every item.
+  const rideCount = useSyncProgress(session, ({ rides }) => rides.length);
+  const indexes = useMemo(() => [...Array(rideCount).keys()], [rideCount]);
   return (
     <FlashList
-      data={rides}
-      keyExtractor={(ride) => ride.deviceRideId}
+      data={indexes}
+      keyExtractor={String}
       renderItem={({ item }) => (
         <View style={styles.spaced}>
-          <SyncRideCard session={session} syncRide={item} />
+          <SyncRideCard session={session} index={item} />
         </View>
       )}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       ListFooterComponentStyle={styles.spaced}
-      maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
       contentContainerStyle={useContentPadding(true)}
     />
   );
