@@ -59,6 +59,8 @@ export async function createServices(platform: Platform, i18n: I18n): Promise<Se
   const deletion = createDeletionService(context, { evidence, backgroundWork: { start, stop } });
   const storage = createStorageService(context, { evidence });
 
+  // A killed import leaves the picker's copies, which can hold positions in a privacy area.
+  await platform.files.clearCache();
   await deletion.finishInterruptedDeletion();
   await storage.finishInterruptedRemoval();
   await start();
