@@ -24,5 +24,5 @@ export function useDeleteRide(): UseMutationResult<void, Error, string> {
 /** The variable lists the held packages that the rider released. */
 export function useDeleteAllData(): UseMutationResult<void, Error, string[]> {
   const { deletion } = useServices();
-  return useMutation({ mutationFn: deletion.deleteAllData });
+  return useMutation({ mutationFn: (packageIds) => deletion.deleteAllData(packageIds) });
 }
