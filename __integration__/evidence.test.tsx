@@ -112,6 +112,24 @@ describe('Event detail', () => {
     expect(getVideoSurface().props).toMatchObject({ isPlaying: true, initialPositionS: 7.5 });
   });
 
+  it('confirms saved evidence with a haptic', async () => {
+    const { system } = await openEvent();
+    const playHaptic = jest.spyOn(system, 'playSuccessHaptic');
+
+    await press('Save as evidence');
+
+    await screen.findByText('Saved as evidence');
+    expect(playHaptic).toHaveBeenCalledTimes(1);
+  });
+
+  it('starts a hazard report at the place of the event', async () => {
+    await openEvent();
+
+    await press('Report hazard');
+
+    expect(await screen.findByText('Chosen: 51.32248, 12.37000')).toBeOnTheScreen();
+  });
+
   it('excludes a false reading, and restores it', async () => {
     await openEvent();
 

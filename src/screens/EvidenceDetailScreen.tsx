@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { QueryView } from '../components/QueryView';
-import { formatEventTitle } from '../components/rides/eventPresentation';
 import { Screen, SkeletonCards } from '../components/ui';
 import { EvidenceOverview } from '../features/evidence/EvidenceOverview';
 import { EvidenceRetention } from '../features/evidence/EvidenceRetention';
@@ -17,15 +16,15 @@ export function EvidenceDetailScreen({
   navigation,
 }: ScreenProps<'EvidenceDetail'>): ReactElement {
   const { t } = useTranslation();
-  const formatter = useFormatter();
+  const { formatInstant } = useFormatter();
   const deletion = useDeleteEvidence(route.params.packageId);
   const isDeleting = deletion.isPending || deletion.isSuccess;
   const query = useEvidencePackage(route.params.packageId, isDeleting);
   const facts = query.data?.facts;
   return (
     <Screen
-      title={facts ? formatEventTitle(facts, t, formatter) : t('evidence.title')}
-      subtitle={facts && formatter.formatInstant(facts.at, 'longDateTime', facts.utcOffsetMinutes)}
+      title={facts ? t(`common.eventTypes.${facts.type}`) : t('evidence.title')}
+      subtitle={facts && formatInstant(facts.at, 'longDateTime', facts.utcOffsetMinutes)}
       footer={query.isSuccess && <ExportButton evidencePackage={query.data} />}
     >
       <QueryView

@@ -42,7 +42,7 @@ async function openFall(session: SceneSession): Promise<void> {
 }
 
 async function waitForToastToEnd({ page }: SceneSession): Promise<void> {
-  await page.getByRole('alert').waitFor({ state: 'detached' });
+  await page.getByRole('alert').first().waitFor({ state: 'detached' });
 }
 
 async function saveAsEvidence(session: SceneSession): Promise<void> {
@@ -80,6 +80,8 @@ export const scenes: Scene[] = [
       await getControl(session, t('event.player.play')).waitFor();
       await captureScrolled('event-close-overtake');
 
+      await press(session, t('event.player.position'), 'slider');
+      await waitForText(session, /^0:07/);
       await press(session, t('event.player.enterFullScreen'));
       await capture('event-full-screen');
       await press(session, t('event.player.exitFullScreen'));
@@ -244,7 +246,8 @@ export const scenes: Scene[] = [
 
       const rows = [{ Date: '01.01.1970' }, ...buildRideRows(700, [999]).slice(1)];
       await openTab(session, 'Devices');
-      await importFiles(session, { 'ride.csv': buildOpenBikeSensorCsv(rows) });
+      const label = new RegExp(`^${t('devices.importFile')},`);
+      await importFiles(session, { 'ride.csv': buildOpenBikeSensorCsv(rows) }, label);
       await waitForText(session, t('rideFiles.import.finished'));
       await goBack(session);
       await openTab(session, 'Rides');

@@ -53,7 +53,10 @@ interface ExportSheetProps {
 export function ExportSheet({ evidencePackage, isOpen, onClose }: ExportSheetProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: packageId, clip, details, reportLanguage } = evidencePackage;
+  const { id: packageId, clip, sourceClip, details, reportLanguage } = evidencePackage;
+  // An export attaches a ready clip first.
+  const hasVideo = clip !== null || sourceClip?.status === 'ready';
+  const clipState = hasVideo ? 'attached' : getClipState(evidencePackage);
   const exporting = useEvidenceExport(packageId, onClose);
   const { chapterId } = getErrorPresentation(getErrorKind(exporting.error));
 
@@ -78,7 +81,7 @@ export function ExportSheet({ evidencePackage, isOpen, onClose }: ExportSheetPro
       onClose={close}
       isDismissible={!exporting.isRunning}
       title={t('evidence.export.title')}
-      message={exporting.isRunning ? undefined : t(MESSAGE_KEYS[getClipState(evidencePackage)])}
+      message={exporting.isRunning ? undefined : t(MESSAGE_KEYS[clipState])}
     >
       {exporting.isRunning ? (
         <ExportProgressView {...exporting} />
@@ -104,10 +107,10 @@ export function ExportSheet({ evidencePackage, isOpen, onClose }: ExportSheetPro
             <ListItem
               icon="folder-outline"
               title={t('evidence.export.saveToFiles')}
-              subtitle={clip ? t('evidence.export.saveToFilesHint') : undefined}
+              subtitle={hasVideo ? t('evidence.export.saveToFilesHint') : undefined}
               onPress={() => exporting.start('files')}
             />
-            {clip && (
+            {hasVideo && (
               <ListItem
                 icon="images-outline"
                 title={t('evidence.export.saveToPhotos')}

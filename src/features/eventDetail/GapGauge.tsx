@@ -9,8 +9,8 @@ import { evidenceSizes } from '../../theme/evidence';
 import { Card, Pill, Row, Typography } from '../../components/ui';
 
 const MIN_SCALE_CM = 250;
-/** The scale ends at least this far beyond the limit, which leaves room for both labels. */
-const SCALE_MARGIN_CM = 100;
+/** The limit stands at most this far along the scale, which leaves room for both labels. */
+const MAX_LIMIT_FRACTION = 0.6;
 const SCALE_STEP_CM = 50;
 
 interface GapGaugeProps {
@@ -28,7 +28,7 @@ export function GapGauge({ gapCm, thresholdCm, isMuted = false }: GapGaugeProps)
   const tone = isMuted ? 'neutral' : verdictTone;
   const accent = tones[tone].icon;
 
-  const largestCm = Math.max(MIN_SCALE_CM, thresholdCm + SCALE_MARGIN_CM, gapCm);
+  const largestCm = Math.max(MIN_SCALE_CM, thresholdCm / MAX_LIMIT_FRACTION, gapCm);
   const scaleCm = Math.ceil(largestCm / SCALE_STEP_CM) * SCALE_STEP_CM;
   const gapPercent = (gapCm / scaleCm) * 100;
   const limitPercent = (thresholdCm / scaleCm) * 100;

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { formatEventTitle } from '../../components/rides/eventPresentation';
 import { Button, Card, Column, Icon, Row, Touchable, Typography } from '../../components/ui';
@@ -10,6 +10,9 @@ import { useFormatter } from '../../hooks/useFormatter';
 import { spacing } from '../../theme';
 import { EvidenceStatus } from './EvidenceStatus';
 import { EvidenceStill } from './EvidenceStill';
+
+/** Below this width at normal text size, the still shrinks to leave room for the title. */
+const MIN_WIDTH_FOR_WIDE_STILL = 360;
 
 interface EvidenceCardProps {
   evidencePackage: EvidencePackage;
@@ -20,6 +23,8 @@ export function EvidenceCard({ evidencePackage, onExport }: EvidenceCardProps): 
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_WIDE_STILL;
   const { id: packageId, facts, exportedAt } = evidencePackage;
   const title = formatEventTitle(facts, t, formatter);
   const date = formatter.formatInstant(facts.at, 'weekdayDateTime', facts.utcOffsetMinutes);
@@ -33,20 +38,20 @@ export function EvidenceCard({ evidencePackage, onExport }: EvidenceCardProps): 
         onPress={() => navigation.navigate('EvidenceDetail', { packageId })}
       >
         <Row gap="md">
-          <EvidenceStill evidencePackage={evidencePackage} />
+          <EvidenceStill evidencePackage={evidencePackage} isSquare={isNarrow} />
           <Column isFlexible gap="xxs">
             <Typography weight="medium">{title}</Typography>
             <Typography variant="label" color="textMuted">
               {date}
             </Typography>
           </Column>
-          <Icon name="chevron-forward" color="textMuted" />
+          {!isNarrow && <Icon name="chevron-forward" color="textMuted" />}
         </Row>
       </Touchable>
-      <Row gap="md" justify="space-between">
-        <Column isFlexible style={styles.status}>
+      <Row canWrap justify="space-between" style={styles.footer}>
+        <View style={styles.status}>
           <EvidenceStatus evidencePackage={evidencePackage} />
-        </Column>
+        </View>
         <Button
           label={action}
           accessibilityLabel={t('evidence.export.actionLabel', { action, title: label })}
@@ -61,6 +66,7 @@ export function EvidenceCard({ evidencePackage, onExport }: EvidenceCardProps): 
 
 const styles = StyleSheet.create({
   card: { gap: spacing.xxs, paddingBottom: spacing.xs, marginBottom: spacing.md },
-  status: { paddingVertical: spacing.md },
-  action: { maxWidth: '50%' },
+  footer: { columnGap: spacing.md },
+  status: { flexShrink: 1, paddingVertical: spacing.sm },
+  action: { flexShrink: 1, marginLeft: 'auto' },
 });

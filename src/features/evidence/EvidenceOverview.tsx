@@ -6,7 +6,8 @@ import { IncidentFacts } from '../../components/evidence/IncidentFacts';
 import { ReportDetailsItem } from '../../components/evidence/ReportDetailsItem';
 import { ClipPlayer } from '../../components/player/ClipPlayer';
 import { MissingClipPanel } from '../../components/player/MissingClipPanel';
-import { FactItem, ListGroup, ListItem, Section } from '../../components/ui';
+import { getEventAppearance } from '../../components/rides/eventPresentation';
+import { FactItem, ListGroup, ListItem, Pill, Section } from '../../components/ui';
 import { getMissingPackageClipReason, type EvidencePackage } from '../../domain/evidence';
 import { useFormatter } from '../../hooks/useFormatter';
 import { EvidenceStatus } from './EvidenceStatus';
@@ -22,12 +23,16 @@ export function EvidenceOverview({
   evidencePackage: EvidencePackage;
 }): ReactElement {
   const { t } = useTranslation();
-  const { formatInstant, formatBytes } = useFormatter();
+  const { formatInstant, formatBytes, formatGap } = useFormatter();
   const navigation = useNavigation();
   const { id: packageId, clip, facts, details, sourceClip, createdAt } = evidencePackage;
   return (
     <>
-      <EvidenceStatus evidencePackage={evidencePackage} />
+      <EvidenceStatus evidencePackage={evidencePackage}>
+        {facts.gapCm !== null && (
+          <Pill label={formatGap(facts.gapCm)} {...getEventAppearance(facts)} />
+        )}
+      </EvidenceStatus>
       {clip ? (
         <ClipPlayer clip={clip} />
       ) : (

@@ -1,21 +1,24 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Pill, Row } from '../../components/ui';
 import { getClipState, type EvidencePackage } from '../../domain/evidence';
 import { useFormatter } from '../../hooks/useFormatter';
 
-export function EvidenceStatus({
-  evidencePackage,
-}: {
+interface EvidenceStatusProps {
   evidencePackage: EvidencePackage;
-}): ReactElement {
+  /** Pills that stand before the status. */
+  children?: ReactNode;
+}
+
+export function EvidenceStatus({ evidencePackage, children }: EvidenceStatusProps): ReactElement {
   const { t } = useTranslation();
   const { formatInstant } = useFormatter();
   const { held, exportedAt } = evidencePackage;
   const clipState = getClipState(evidencePackage);
   return (
     <Row canWrap gap="xs">
+      {children}
       {held && <Pill label={t('evidence.status.held')} tone="warning" icon="lock-closed" />}
       {exportedAt === null ? (
         <Pill label={t('evidence.status.saved')} />

@@ -13,15 +13,26 @@ function StoredImage({ path }: { path: string }): ReactElement | null {
   return uri === undefined ? null : <Image source={{ uri }} style={StyleSheet.absoluteFill} />;
 }
 
+interface EvidenceStillProps {
+  evidencePackage: EvidencePackage;
+  isSquare: boolean;
+}
+
 /** The still of a package, over the icon of its event for as long as there is none. */
 export function EvidenceStill({
   evidencePackage: { facts, stillUri },
-}: {
-  evidencePackage: EvidencePackage;
-}): ReactElement {
+  isSquare,
+}: EvidenceStillProps): ReactElement {
   const { icon, tone } = getEventAppearance(facts);
   return (
-    <View aria-hidden style={[styles.frame, { backgroundColor: colors[tones[tone].background] }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.frame,
+        isSquare && styles.square,
+        { backgroundColor: colors[tones[tone].background] },
+      ]}
+    >
       <Icon name={icon} color={tones[tone].icon} size={sizes.iconLarge} />
       {stillUri !== null && <StoredImage path={stillUri} />}
     </View>
@@ -37,4 +48,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
   },
+  square: { width: sizes.thumbnail, height: sizes.thumbnail },
 });

@@ -26,7 +26,7 @@ export const event: Translation<typeof english> = {
     unit: 'Gerät',
     unknown: 'Nicht aufgezeichnet',
     rebuiltTimes:
-      'Die Uhr des Geräts ging falsch. Diese Uhrzeit wurde aus seiner Laufzeit rekonstruiert.',
+      'Die Uhr des Geräts ging zeitweise falsch. Die Zeiten dieser Fahrt wurden rekonstruiert.',
   },
   exclusion: {
     exclude: 'Kein Überholvorgang',

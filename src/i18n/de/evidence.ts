@@ -24,7 +24,7 @@ export const evidence: Translation<typeof english> = {
   report: {
     title: 'Bericht',
     addDetails: 'Angaben ergänzen',
-    addDetailsHint: 'Ort, Kennzeichen, dein Name',
+    addDetailsHint: 'Ort, Kennzeichen, Name',
     editDetails: 'Angaben bearbeiten',
     preview: 'Bericht ansehen',
     previewTitle: 'Vorschau',

@@ -22,11 +22,12 @@ export const event = {
     coordinates: 'Coordinates',
     unit: 'Unit',
     unknown: 'Not recorded',
-    rebuiltTimes: 'The recorder’s clock was wrong, so this time was rebuilt from its running time.',
+    rebuiltTimes:
+      'The recorder’s clock was wrong for part of this ride, so its times were rebuilt.',
   },
   exclusion: {
     exclude: 'Not an overtake',
-    excludeHint: 'Leave a false reading out of your stats',
+    excludeHint: 'Leave out a false reading',
     excludedTitle: 'Marked as not an overtake',
     excludedMessage:
       'It doesn’t count in your stats, your hotspots or data you haven’t shared yet.',

@@ -8,7 +8,7 @@ import { createSerialQueue } from '../../lib/serialQueue';
 import { throwIfAborted } from '../../lib/timers';
 import { EXPORTS_DIRECTORY } from '../filePaths';
 import type { ServiceContext } from '../serviceContext';
-import { stageExport, STAGING_DIRECTORY, type StagingOptions } from './exportStaging';
+import { getStagingDirectory, stageExport, type ExportOptions } from './exportStaging';
 import { measureStorageBytes, readReport, removeAllUnreferencedFiles } from './packageFiles';
 import { createPackageWriter } from './packageWriter';
 import type { Report } from './report/types';
@@ -36,7 +36,7 @@ export interface EvidenceService {
   exportPackage(
     packageId: string,
     destination: ExportDestination,
-    options?: Partial<StagingOptions>,
+    options?: ExportOptions,
   ): Promise<boolean>;
   /** Gives each waiting package its clip if that clip is ready. Rejects when a copy fails. */
   attachReadyClips(): Promise<void>;
@@ -92,14 +92,19 @@ export function createEvidenceService(context: ServiceContext): EvidenceService 
   async function exportPackage(
     packageId: string,
     destination: ExportDestination,
-    { signal: cancelSignal, onProgress }: Partial<StagingOptions> = {},
+    { signal: cancelSignal, onProgress }: ExportOptions = {},
   ): Promise<boolean> {
+    const directory = getStagingDirectory(platform.crypto.createUuid());
     let isShared = false;
     try {
       const deliver = await runTask(async (stopSignal) => {
         const signal = AbortSignal.any(cancelSignal ? [stopSignal, cancelSignal] : [stopSignal]);
         const evidencePackage = await writer.attachClip(packageId, signal);
-        return stageExport(context, evidencePackage, destination, { signal, onProgress });
+        return stageExport(context, evidencePackage, destination, {
+          directory,
+          signal,
+          onProgress,
+        });
       });
       // A system sheet stays open as long as the rider likes, so it does not hold up the queue.
       if (!(await deliver(platform.exporter))) {
@@ -112,7 +117,7 @@ export function createEvidenceService(context: ServiceContext): EvidenceService 
     } finally {
       // The receiving app reads a shared file later, so that one stays until the next export.
       if (!isShared) {
-        await enqueue(() => platform.files.remove(STAGING_DIRECTORY));
+        await platform.files.remove(directory);
       }
     }
   }

@@ -7,7 +7,7 @@ import { writeZip } from '../zipWriter';
 import { formatExportName } from './fileNames';
 import { verifyClip } from './packageFiles';
 
-export const STAGING_DIRECTORY = `${EXPORTS_DIRECTORY}/evidence`;
+const STAGING_DIRECTORY = `${EXPORTS_DIRECTORY}/evidence`;
 
 export interface ExportProgress {
   step: 'verifying' | 'packing' | 'ready';
@@ -15,9 +15,14 @@ export interface ExportProgress {
   fraction: number;
 }
 
-export interface StagingOptions {
-  signal: AbortSignal;
+export interface ExportOptions {
+  signal?: AbortSignal;
   onProgress?: (progress: ExportProgress) => void;
+}
+
+interface StagingOptions extends ExportOptions {
+  signal: AbortSignal;
+  directory: string;
 }
 
 /** Hands the staged files to the system. False when the rider cancels. */
@@ -25,6 +30,11 @@ export type Delivery = (exporter: Exporter) => Promise<boolean>;
 
 /** The hash is native and the ZIP's CRC is not, so packing takes most of the time. */
 const VERIFICATION_FRACTION = 0.1;
+
+/** Each export has its own directory, so that its cleanup cannot remove the next one's files. */
+export function getStagingDirectory(exportId: string): string {
+  return `${STAGING_DIRECTORY}/${exportId}`;
+}
 
 function createShareDelivery(path: string, mimeType: string): Delivery {
   return (exporter) => exporter.shareFile(path, mimeType).then(() => true);
@@ -34,14 +44,14 @@ async function stageFiles(
   context: ServiceContext,
   evidencePackage: EvidencePackage,
   destination: ExportDestination,
-  { signal, onProgress }: StagingOptions,
+  { directory, signal, onProgress }: StagingOptions,
 ): Promise<Delivery> {
   const { files } = context.platform;
   const { id, clip, pdfUri } = evidencePackage;
   const name = formatExportName(context, evidencePackage);
 
   async function stageCopy(sourcePath: string, extension: string): Promise<string> {
-    const path = `${STAGING_DIRECTORY}/${name}.${extension}`;
+    const path = `${directory}/${name}.${extension}`;
     await files.copy(sourcePath, path);
     return path;
   }
@@ -63,7 +73,7 @@ async function stageFiles(
   }
 
   // The share sheet takes one file, and messengers re-encode a bare video, which changes its hash.
-  const zipPath = `${STAGING_DIRECTORY}/${name}.zip`;
+  const zipPath = `${directory}/${name}.zip`;
   function reportPacked(byteCount: number, totalBytes: number): void {
     const packedFraction = Math.min(1, byteCount / totalBytes);
     const fraction = VERIFICATION_FRACTION + (1 - VERIFICATION_FRACTION) * packedFraction;

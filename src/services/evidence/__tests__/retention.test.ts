@@ -1,11 +1,13 @@
 import {
   createServicesWithPackage,
+  extractReportText,
   listFilePaths,
   readReportHtml,
   REPORT_DETAILS,
   seedEvent,
 } from '../../../../test/evidenceFixtures';
 import { CLIP_BYTES } from '../../../../test/rideFixtures';
+import { upsertDevice } from '../../../database/devices';
 import { findReporter } from '../../../database/reporter';
 import { EMPTY_REPORT_DETAILS } from '../../../domain/reportDetails';
 import { LeewayError } from '../../../lib/errors';
@@ -19,6 +21,19 @@ describe('a saved package', () => {
 
     expect((await evidence.getPackage(saved.id)).facts).toEqual(saved.facts);
     expect(platform.recorded.exportedFiles[0]?.bytes).toEqual(CLIP_BYTES);
+  });
+
+  it('still names its unit after Forget', async () => {
+    const { platform, database, devices, evidence, saved } = await createServicesWithPackage();
+    const { deviceId: id } = saved.facts;
+    const readings = { firmware: '3.0', wifiSsid: 'Unit', thresholdCm: 100, batteryPct: null };
+    await upsertDevice(database, { id, bleId: 'ble', name: 'Unit', ...readings });
+
+    await devices.forgetDevice(id);
+    await evidence.updateDetails(saved.id, REPORT_DETAILS);
+
+    const text = extractReportText(readReportHtml(platform, await evidence.getPackage(saved.id)));
+    expect(text).toContain('Serial number LW-TEST-1 Firmware 2.4.1');
   });
 
   it('keeps its clip when space is freed', async () => {
