@@ -9,7 +9,7 @@ const EVENT_COLUMNS = `
     is_excluded AS isExcluded,
     iif(clips.id IS NULL, NULL, json_object(
       'id', clips.id, 'eventId', event_id, 'deviceClipId', device_clip_id, 'localUri', local_uri,
-      'sizeBytes', size_bytes, 'durationS', duration_s, 'eventOffsetS', event_offset_s,
+      'sizeBytes', size_bytes, 'durationS', clips.duration_s, 'eventOffsetS', event_offset_s,
       'sha256', sha256, 'status', status)) AS clip`;
 const EVENTS_WITH_CLIPS = 'events LEFT JOIN clips ON clips.event_id = events.id';
 const SELECT_EVENTS = `SELECT ${EVENT_COLUMNS} FROM ${EVENTS_WITH_CLIPS}`;

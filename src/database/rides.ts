@@ -160,11 +160,9 @@ export async function listDeviceRideIds(
   return rows.map((row) => row.deviceRideId);
 }
 
-/** Counts the rides of one recorder, or all rides when `deviceId` is omitted. */
-export async function countRides(database: SqlExecutor, deviceId?: string): Promise<number> {
+export async function countRides(database: SqlExecutor): Promise<number> {
   const row = await database.selectOne<{ rideCount: number }>(
-    `SELECT count(*) AS rideCount FROM rides ${deviceId === undefined ? '' : 'WHERE device_id = ?'}`,
-    deviceId === undefined ? [] : [deviceId],
+    'SELECT count(*) AS rideCount FROM rides',
   );
   return row?.rideCount ?? 0;
 }

@@ -1,6 +1,6 @@
 import { DAY_MS } from './instant';
-import { projectToPlane } from './mercator';
-import type { Position } from './types';
+import { measureDistanceToSegment, projectToPlane } from './mercator';
+import type { Position, RouteLine } from './types';
 
 export const HOTSPOT_PERIODS = ['month', 'quarter', 'year', 'all'] as const;
 export type HotspotPeriod = (typeof HOTSPOT_PERIODS)[number];
@@ -23,9 +23,8 @@ export interface Hotspot extends Position {
   id: string;
   closeCount: number;
   minGapCm: number;
-  /** The ride with the smallest gap. Its route gives the place its context on a blank map. */
-  closestRideId: string;
   eventIds: string[];
+  rideIds: string[];
 }
 
 /** The earliest instant of `period`; null for all time, which includes events without a date. */
@@ -54,26 +53,16 @@ function groupByCell(overtakes: readonly LocatedOvertake[]): Map<string, Located
 }
 
 function buildHotspot(id: string, members: readonly LocatedOvertake[]): Hotspot {
-  let latitudeSum = 0;
-  let longitudeSum = 0;
-  let minGapCm = Infinity;
-  let closestRideId = '';
-  for (const { lat, lon, gapCm, rideId } of members) {
-    latitudeSum += lat;
-    longitudeSum += lon;
-    if (gapCm < minGapCm) {
-      minGapCm = gapCm;
-      closestRideId = rideId;
-    }
-  }
+  const calculateMean = (key: keyof Position): number =>
+    members.reduce((sum, member) => sum + member[key], 0) / members.length;
   return {
     id,
-    lat: latitudeSum / members.length,
-    lon: longitudeSum / members.length,
+    lat: calculateMean('lat'),
+    lon: calculateMean('lon'),
     closeCount: members.length,
-    minGapCm,
-    closestRideId,
+    minGapCm: members.reduce((minGapCm, { gapCm }) => Math.min(minGapCm, gapCm), Infinity),
     eventIds: members.map((member) => member.id),
+    rideIds: members.map((member) => member.rideId),
   };
 }
 
@@ -99,6 +88,18 @@ export function findHotspots(closeOvertakes: readonly LocatedOvertake[]): Hotspo
   return hotspots.sort(
     (left, right) => right.closeCount - left.closeCount || left.minGapCm - right.minGapCm,
   );
+}
+
+/** Whether one of `lines` comes within a cell's width of the hotspot. */
+export function isHotspotOnLines(hotspot: Position, lines: readonly RouteLine[]): boolean {
+  const center = projectToPlane(hotspot);
+  return lines.some((line) => {
+    const points = line.points.map(projectToPlane);
+    return points.some(
+      (point, index) =>
+        measureDistanceToSegment(center, points[index - 1] ?? point, point) <= CELL_SIZE,
+    );
+  });
 }
 
 /** Excluding an event can move a hotspot's centre to the next cell, so that one matches too. */

@@ -51,3 +51,16 @@ export function calculatePlaneBounds(points: readonly PlanePoint[]): PlaneBounds
   }
   return { min, max };
 }
+
+/** In plane units. */
+export function measureDistanceToSegment(
+  point: PlanePoint,
+  start: PlanePoint,
+  end: PlanePoint,
+): number {
+  const width = end.x - start.x;
+  const height = end.y - start.y;
+  const dotProduct = (point.x - start.x) * width + (point.y - start.y) * height;
+  const fraction = dotProduct <= 0 ? 0 : Math.min(1, dotProduct / (width ** 2 + height ** 2));
+  return Math.hypot(start.x + fraction * width - point.x, start.y + fraction * height - point.y);
+}

@@ -6,9 +6,8 @@ import { IconButton, Screen, SkeletonCards } from '../components/ui';
 import { DeleteRideSheet } from '../features/deletion/DeleteRideSheet';
 import { RideMenu } from '../features/rideDetail/RideMenu';
 import { RideOverview } from '../features/rideDetail/RideOverview';
-import { formatRideTitles } from '../features/rideDetail/rideTitles';
+import { useRideTitles } from '../features/rideDetail/useRideTitles';
 import { RideExportSheet } from '../features/rideExport/RideExportSheet';
-import { useFormatter } from '../hooks/useFormatter';
 import { useRideDetail } from '../hooks/useRides';
 import type { ScreenProps } from '../navigation/routes';
 import { mapSizes } from '../theme/map';
@@ -16,10 +15,10 @@ import { mapSizes } from '../theme/map';
 export function RideDetailScreen({ route, navigation }: ScreenProps<'RideDetail'>): ReactElement {
   const { rideId } = route.params;
   const { t } = useTranslation();
-  const formatter = useFormatter();
   const [openSheet, setOpenSheet] = useState<'menu' | 'export' | 'delete' | null>(null);
   const [isDeleted, setIsDeleted] = useState(false);
   const query = useRideDetail(rideId, openSheet === 'delete' || isDeleted);
+  const titles = useRideTitles(query.data?.ride);
   const closeSheet = (): void => setOpenSheet(null);
 
   function handleDeleted(): void {
@@ -30,9 +29,7 @@ export function RideDetailScreen({ route, navigation }: ScreenProps<'RideDetail'
   return (
     <>
       <Screen
-        {...(query.isSuccess
-          ? formatRideTitles(query.data.ride, formatter)
-          : { title: t('rides.detail.title') })}
+        {...titles}
         isScrollable={!query.isSuccess}
         actions={
           query.isSuccess && (

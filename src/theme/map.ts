@@ -8,5 +8,5 @@ export const mapSizes = {
   labelCharacterWidth: 8,
   labelPointer: 5,
   scaleBarMaxWidth: 64,
-  minCell: 12,
+  minCell: 10,
 } as const;

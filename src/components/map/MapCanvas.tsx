@@ -6,7 +6,6 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { unprojectFromPlane, type PlaneBounds } from '../../domain/mercator';
 import type { Position } from '../../domain/types';
 import { colors, sizes, spacing } from '../../theme';
-import { mapSizes } from '../../theme/map';
 import {
   fitCamera,
   getViewportCenter,
@@ -26,7 +25,7 @@ const ZOOM_STEP = 2;
 const BUTTON_COLUMN_WIDTH = sizes.touchTarget + spacing.xxs;
 /** Leaves room for a label above the topmost marker, for the buttons and for the scale bar. */
 const FIT_INSETS = {
-  top: mapSizes.labelHeight + spacing.lg,
+  top: BUTTON_COLUMN_WIDTH,
   right: BUTTON_COLUMN_WIDTH + spacing.md,
   bottom: sizes.touchTarget + spacing.md,
   left: spacing.xl + spacing.xs,
@@ -41,8 +40,10 @@ export interface MapCanvasProps extends MapContent {
   onPositionPress?: (position: Position) => void;
 }
 
+/** The full-screen button, the zoom buttons, and the scale bar with the street map's button. */
 function listControlBoxes({ width, height }: Viewport): Box[] {
   return [
+    { left: 0, top: 0, width: sizes.touchTarget, height: sizes.touchTarget },
     { left: width - BUTTON_COLUMN_WIDTH, top: 0, width: BUTTON_COLUMN_WIDTH, height },
     { left: 0, top: height - sizes.touchTarget, width, height: sizes.touchTarget },
   ];

@@ -6,7 +6,7 @@ import { colors } from '../../theme';
 import { mapSizes } from '../../theme/map';
 import { buildPolylinePath, toScreenPoint, type Camera, type Viewport } from './camera';
 import type { MapContent } from './mapContent';
-import { MarkerDot } from './MarkerDot';
+import { MarkerSymbol } from './MarkerSymbol';
 import type { PlacedMarker } from './markerLayout';
 
 const MIN_GRID_SPACING = 28;
@@ -60,15 +60,15 @@ export function MapDrawing({
     return {
       sections: projectLines(false),
       gaps: projectLines(true),
-      cellLayers: [
-        { centers: projectCells(false), color: colors.primary },
-        { centers: projectCells(true), color: colors.closeOvertakeMarker },
-      ],
+      plainCells: projectCells(false),
+      incidentCells: projectCells(true),
     };
   }, [lines, cells]);
   const buildPath = (polylines: PlanePoint[][]): string =>
     polylines.map((points) => buildPolylinePath(points, camera)).join('');
   const routePath = buildPath(projected.sections);
+  const plainCellsPath = buildCellsPath(projected.plainCells, camera);
+  const incidentCellsPath = buildCellsPath(projected.incidentCells, camera);
 
   return (
     <Svg {...viewport}>
@@ -94,17 +94,16 @@ export function MapDrawing({
         stroke={colors.primary}
         strokeWidth={mapSizes.routeWidth}
       />
-      {projected.cellLayers.map(({ centers, color }) => (
-        <Path
-          key={color}
-          d={buildCellsPath(centers, camera)}
-          fill={color}
-          stroke={colors.white}
-          strokeLinejoin="round"
-        />
-      ))}
+      <Path
+        {...ROUND_STROKE}
+        d={plainCellsPath + incidentCellsPath}
+        stroke={colors.white}
+        strokeWidth={2}
+      />
+      <Path d={plainCellsPath} fill={colors.primary} />
+      <Path d={incidentCellsPath} fill={colors.closeOvertakeMarker} />
       {[...placedMarkers].reverse().map(({ marker, point }) => (
-        <MarkerDot key={marker.id} kind={marker.kind} point={point} />
+        <MarkerSymbol key={marker.id} kind={marker.kind} point={point} />
       ))}
     </Svg>
   );

@@ -2,7 +2,6 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import type { Position } from '../../domain/types';
 import { useIsConnected } from '../../hooks/useIsConnected';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { usePlatformViews } from '../../hooks/useSystem';
@@ -15,7 +14,6 @@ import { StreetMapLayer } from './StreetMapLayer';
 import { StreetMapNote } from './StreetMapNote';
 
 const NOTHING: never[] = [];
-const CENTER_OF_GERMANY: Position = { lat: 51.163, lon: 10.448 };
 
 interface MapPanelProps
   extends
@@ -23,8 +21,6 @@ interface MapPanelProps
     Pick<MapCanvasProps, 'accessibilityLabel' | 'onMarkerPress' | 'onPositionPress'> {
   /** Makes the map a card in a scrolling page. Without it, the map fills its parent. */
   height?: number;
-  /** The centre of a map that has no content. */
-  fallbackCenter?: Position;
   /** Leaves the lines out of the first view, where they only give the markers their context. */
   isFittedToMarkers?: boolean;
   onExpand?: () => void;
@@ -79,7 +75,6 @@ export function MapPanel({
   markers = NOTHING,
   cells = NOTHING,
   height,
-  fallbackCenter = CENTER_OF_GERMANY,
   isFittedToMarkers = false,
   onExpand,
   ...canvasProps
@@ -97,8 +92,8 @@ export function MapPanel({
     const fixedMarkers = markers.filter(({ kind }) => kind !== 'selection');
     const linePoints = isFittedToMarkers ? [] : lines.flatMap((line) => line.points);
     const positions = [...linePoints, ...cells, ...fixedMarkers, ...firstSelection];
-    return calculateMapBounds(positions, fallbackCenter);
-  }, [lines, markers, cells, firstSelection, isFittedToMarkers, fallbackCenter]);
+    return calculateMapBounds(positions, cells.length > 0);
+  }, [lines, markers, cells, firstSelection, isFittedToMarkers]);
 
   return (
     <View

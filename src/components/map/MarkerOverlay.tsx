@@ -4,7 +4,6 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../theme';
 import { mapSizes } from '../../theme/map';
 import { Typography } from '../ui';
-import { DOT_STYLES } from './MarkerDot';
 import type { PlacedMarker } from './markerLayout';
 
 const PRESSED_OPACITY = 0.7;
@@ -44,7 +43,7 @@ function MarkerLabel({ placed, onPress }: MarkerProps): ReactElement | null {
   if (!labelBox) {
     return null;
   }
-  const backgroundColor = DOT_STYLES[marker.kind].fill;
+  const backgroundColor = marker.kind === 'fall' ? colors.fallMarker : colors.closeOvertakeMarker;
   return (
     <Pressable
       aria-hidden

@@ -63,7 +63,7 @@ export function StreetMapLayer({
       )}
       {status === 'loaded' && (
         <View style={styles.hideButton}>
-          <MapButton icon="grid-outline" label={t('map.streetMap.hide')} onPress={onHide} />
+          <MapButton icon="eye-off-outline" label={t('map.streetMap.hide')} onPress={onHide} />
         </View>
       )}
     </>

@@ -20,8 +20,8 @@ export interface Camera {
   scale: number;
 }
 
-/** In plane units: about 250 m in Germany, so that a single position has surroundings. */
-const MIN_FITTED_SPAN = 400;
+/** In plane units: about 75 m in Germany, so that a single position has surroundings. */
+const MIN_FITTED_SPAN = 120;
 const MIN_SCALE = 0.000_01;
 const MAX_SCALE = 3;
 const SCALE_BAR_STEPS = [5, 2, 1];

@@ -23,12 +23,25 @@ export interface MapContent {
   cells: MapCell[];
 }
 
+/** In plane units: about 200 m in Germany. */
+const SURROUNDINGS_MARGIN = 320;
+
+const GERMANY: PlaneBounds = {
+  min: projectToPlane({ lat: 55.1, lon: 5.9 }),
+  max: projectToPlane({ lat: 47.3, lon: 15 }),
+};
+
+/** `hasMargin` adds surroundings, which a single position always gets. No position shows Germany. */
 export function calculateMapBounds(
   positions: readonly Position[],
-  fallbackCenter: Position,
+  hasMargin: boolean,
 ): PlaneBounds {
-  const fallback = projectToPlane(fallbackCenter);
-  return calculatePlaneBounds(positions.map(projectToPlane)) ?? { min: fallback, max: fallback };
+  const { min, max } = calculatePlaneBounds(positions.map(projectToPlane)) ?? GERMANY;
+  const margin = hasMargin || positions.length === 1 ? SURROUNDINGS_MARGIN : 0;
+  return {
+    min: { x: min.x - margin, y: min.y - margin },
+    max: { x: max.x + margin, y: max.y + margin },
+  };
 }
 
 export function toMapBounds({ min, max }: PlaneBounds): MapBounds {

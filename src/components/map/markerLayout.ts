@@ -104,8 +104,8 @@ function selectVisibleMarkers(
 }
 
 /**
- * Places the visible markers, most important first. A label covers no other label, no control
- * and no marker except an ordinary overtake.
+ * Places the visible markers, most important first. A label covers no other label and no control.
+ * Only the first label may cover a marker other than an ordinary overtake.
  */
 export function placeMarkers(
   markers: readonly ProjectedMarker[],
@@ -117,19 +117,20 @@ export function placeMarkers(
   const dotBoxes = visible
     .filter(({ marker }) => marker.kind !== 'overtake')
     .map(({ point }) => buildSquare(point, DOT_SIZE));
-  const obstacles = [...controlBoxes, ...dotBoxes];
   const labelBoxes: Box[] = [];
 
   function placeLabel(label: string, point: ScreenPoint): Box | null {
-    const box = listLabelCandidates(label, point).find(
-      (candidate) =>
-        isInside(candidate, viewport) &&
-        ![...obstacles, ...labelBoxes].some((other) => areOverlapping(candidate, other)),
+    const isFree = (box: Box, obstacles: readonly Box[]): boolean =>
+      !obstacles.some((obstacle) => areOverlapping(box, obstacle));
+    const candidates = listLabelCandidates(label, point).filter(
+      (box) => isInside(box, viewport) && isFree(box, controlBoxes) && isFree(box, labelBoxes),
     );
-    if (box) {
-      labelBoxes.push(box);
+    const fallback = labelBoxes.length === 0 ? candidates[0] : undefined;
+    const labelBox = candidates.find((box) => isFree(box, dotBoxes)) ?? fallback;
+    if (labelBox) {
+      labelBoxes.push(labelBox);
     }
-    return box ?? null;
+    return labelBox ?? null;
   }
 
   return visible.map(({ marker, point }) => {

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { RideEvent } from '../../domain/types';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { ListItem, Pill, Row } from '../ui';
 import { formatEventTitle, getEventAppearance } from './eventPresentation';
 
@@ -39,6 +40,7 @@ export function EventItem({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const isNarrow = useIsNarrow();
   const title = formatEventTitle(event, t, formatter);
   const subtitle = [
     event.at === null && !hasDate
@@ -58,6 +60,8 @@ export function EventItem({
     <ListItem
       {...{ title, subtitle, icon, tone }}
       aria-label={[title, subtitle, pillLabel].filter(Boolean).join(', ')}
+      // Without the chevron, the title fits on one line of a narrow screen.
+      trailing={isNarrow ? null : undefined}
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
     >
       {pillLabel !== null && (

@@ -29,4 +29,4 @@ export function PeriodPicker({ period, onChange }: PeriodPickerProps): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ chips: { columnGap: spacing.xs + spacing.xxs } });
+const styles = StyleSheet.create({ chips: { columnGap: spacing.xs } });

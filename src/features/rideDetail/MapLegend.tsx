@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg from 'react-native-svg';
 
-import { MarkerDot } from '../../components/map/MarkerDot';
+import { MarkerSymbol } from '../../components/map/MarkerSymbol';
 import { Row, Typography } from '../../components/ui';
 import type { MapMarkerKind } from '../../platform';
 import { sizes, spacing } from '../../theme';
@@ -23,7 +23,7 @@ export function MapLegend(): ReactElement {
       {entries.map(({ kind, label }) => (
         <Row key={kind} gap="xs">
           <Svg width={sizes.iconMedium} height={sizes.iconMedium}>
-            <MarkerDot kind={kind} point={SWATCH_CENTER} />
+            <MarkerSymbol kind={kind} point={SWATCH_CENTER} />
           </Svg>
           <Typography variant="caption" color="textMuted">
             {label}

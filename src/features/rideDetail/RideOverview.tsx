@@ -17,7 +17,7 @@ import {
 import { findClosestOvertake } from '../../domain/rideSummary';
 import { useFormatter } from '../../hooks/useFormatter';
 import type { RideDetail } from '../../services/rides/rideService';
-import { sizes } from '../../theme';
+import { spacing } from '../../theme';
 import { RideMap } from './RideMap';
 import { RideStats } from './RideStats';
 
@@ -111,4 +111,4 @@ export function RideOverview({ detail }: { detail: RideDetail }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ heading: { minHeight: sizes.chip } });
+const styles = StyleSheet.create({ heading: { marginTop: spacing.sm, columnGap: spacing.sm } });

@@ -1,23 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { RouteThumbnail } from '../../components/rides/RouteThumbnail';
 import { cardStyles, Column, Pill, Row, Touchable, Typography } from '../../components/ui';
 import type { SummarizedRide } from '../../domain/rideSummary';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { spacing } from '../../theme';
-
-/** Below this width at normal text size, the pills stand under the text instead of beside it. */
-const MIN_WIDTH_FOR_SIDE_PILLS = 360;
 
 export const RideCard = memo(function RideCard({ ride }: { ride: SummarizedRide }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatInstant, formatDistance, formatDuration } = useFormatter();
-  const { width, fontScale } = useWindowDimensions();
-  const hasSidePills = width / fontScale >= MIN_WIDTH_FOR_SIDE_PILLS;
+  const hasSidePills = !useIsNarrow();
   const title = formatInstant(ride.startedAt, 'weekdayDateTime', ride.utcOffsetMinutes);
   const subtitle = `${formatDistance(ride.distanceM)} · ${formatDuration(ride.durationS)}`;
   const fallLabel = ride.fallCount > 0 ? t('rides.fallCount', { count: ride.fallCount }) : null;

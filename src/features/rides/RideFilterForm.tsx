@@ -29,9 +29,7 @@ export function RideFilterForm({ initialFilter, onApply }: RideFilterFormProps):
         />
         <ListItem
           title={t('rides.filter.dateRange')}
-          subtitle={
-            dayRange ? formatDayRange(dayRange, 'date', formatter) : t('rides.filter.anyDate')
-          }
+          subtitle={dayRange ? formatDayRange(dayRange, formatter) : t('rides.filter.anyDate')}
           trailing={
             dayRange && (
               <IconButton

@@ -9,7 +9,7 @@ import { Button, MessageView, SkeletonCards, SymbolIllustration } from '../../co
 import { isFilterActive, NO_RIDE_FILTER } from '../../domain/rideFilter';
 import type { SummarizedRide } from '../../domain/rideSummary';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useRideFilter, useRideList } from '../../hooks/useRides';
+import { useRideFilter, useRideList, useWeeklyTotals } from '../../hooks/useRides';
 import { spacing } from '../../theme';
 import { NoRidesView } from './NoRidesView';
 import { RideCard } from './RideCard';
@@ -37,10 +37,17 @@ function NoMatchView({ onClear }: { onClear: () => void }): ReactElement {
 export function RideList(): ReactElement {
   const [filter, setFilter] = useRideFilter();
   const query = useRideList(filter);
+  const weeksQuery = useWeeklyTotals();
+  const error = query.error ?? weeksQuery.error;
   const listRef = useRef<FlashListRef<SummarizedRide>>(null);
   useScrollToTop(listRef);
-  const hasNoMatch = query.isSuccess && query.data.length === 0;
+  const hasNoMatch = !error && query.data?.length === 0;
   const hasNoRides = hasNoMatch && !isFilterActive(filter);
+
+  function reload(): void {
+    void query.refetch();
+    void weeksQuery.refetch();
+  }
 
   async function loadNextPage(): Promise<void> {
     if (query.isRefetching) {
@@ -55,7 +62,7 @@ export function RideList(): ReactElement {
   return (
     <FlashList
       ref={listRef}
-      data={query.data}
+      data={error ? undefined : query.data}
       keyExtractor={(ride) => ride.id}
       renderItem={renderRide}
       onEndReached={loadNextPage}
@@ -63,15 +70,15 @@ export function RideList(): ReactElement {
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>
-          <RidesHero hasChart={!hasNoRides} />
+          <RidesHero weeks={weeksQuery.data} hasChart={!hasNoRides && !error} />
           {!hasNoRides && <RideListToolbar />}
         </>
       }
       ListFooterComponent={
         <View style={[styles.footer, hasNoRides && styles.emptyFooter]}>
-          {query.isError && <ErrorPanel error={query.error} onRetry={query.refetch} />}
-          {query.isPending && <SkeletonCards />}
-          {query.hasNextPage && !query.isError && <SkeletonCards count={1} />}
+          {error && <ErrorPanel error={error} onRetry={reload} />}
+          {!error && query.isPending && <SkeletonCards />}
+          {!error && query.hasNextPage && <SkeletonCards count={1} />}
           {hasNoRides && <NoRidesView />}
           {hasNoMatch && !hasNoRides && <NoMatchView onClear={() => setFilter(NO_RIDE_FILTER)} />}
         </View>
@@ -82,5 +89,5 @@ export function RideList(): ReactElement {
 
 const styles = StyleSheet.create({
   footer: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  emptyFooter: { paddingTop: spacing.lg },
+  emptyFooter: { paddingTop: '8%' },
 });

@@ -31,7 +31,7 @@ function ActiveFilterChips(): ReactElement {
   return (
     <Row canWrap style={styles.chips}>
       {filter.dayRange &&
-        renderChip(formatDayRange(filter.dayRange, 'date', formatter), {
+        renderChip(formatDayRange(filter.dayRange, formatter), {
           ...filter,
           dayRange: null,
         })}

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { Column, Row, Skeleton, StatStrip, Typography } from '../../components/ui';
 import { CHART_WEEK_COUNT, type WeekTotals } from '../../domain/weeklyTotals';
 import { useFormatter } from '../../hooks/useFormatter';
-import { useWeeklyTotals } from '../../hooks/useRides';
 import { colors, radii, sizes, spacing } from '../../theme';
 import { chartSizes } from '../../theme/charts';
 import { formatDayRange } from './dayFormat';
@@ -31,16 +30,21 @@ function WeekStats({ week }: { week: WeekTotals }): ReactElement {
   );
 }
 
-/** `hasChart` is false while the phone holds no ride, which leaves room for the empty state. */
-export function RidesHero({ hasChart }: { hasChart: boolean }): ReactElement {
+interface RidesHeroProps {
+  /** Undefined while the totals load, and after that has failed. */
+  weeks: WeekTotals[] | undefined;
+  /** False leaves room for an empty or error state. */
+  hasChart: boolean;
+}
+
+export function RidesHero({ weeks, hasChart }: RidesHeroProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
-  const { data: weeks, isPending } = useWeeklyTotals();
   const [selectedIndex, setSelectedIndex] = useState(CURRENT_WEEK_INDEX);
   const week = weeks?.[selectedIndex];
   const weekName =
     week && selectedIndex !== CURRENT_WEEK_INDEX
-      ? formatDayRange(week, 'dayMonth', formatter)
+      ? formatDayRange(week, formatter)
       : t('rides.week.current');
 
   return (
@@ -60,7 +64,7 @@ export function RidesHero({ hasChart }: { hasChart: boolean }): ReactElement {
         </Column>
         <SyncButton />
       </Row>
-      {hasChart && isPending && (
+      {hasChart && !weeks && (
         <View style={styles.skeleton}>
           <Skeleton height={chartSizes.weeklyHeight + sizes.control} color="navyRaised" />
         </View>

@@ -5,7 +5,7 @@ export const hotspots: Translation<typeof english> = {
   title: 'Brennpunkte',
   subtitle: 'Wo es immer wieder eng wird',
   period: 'Zeitraum',
-  periods: { month: '30 Tage', quarter: '3 Monate', year: '1 Jahr', all: 'Alle' },
+  periods: { month: '1 Mon.', quarter: '3 Mon.', year: '1 Jahr', all: 'Alle' },
   periodNames: {
     month: 'Letzte 30 Tage',
     quarter: 'Letzte 3 Monate',
@@ -18,12 +18,12 @@ export const hotspots: Translation<typeof english> = {
   ranking: 'Rangliste',
   rankingNote:
     'Ein Brennpunkt ist ein kurzer Abschnitt, auf dem du mindestens zweimal zu eng überholt wurdest.',
-  smallestGap: 'Kleinster Abstand {{gap}}',
+  smallestGap: 'Am engsten: {{gap}}',
   closeCount_one: '{{count}}× zu eng überholt',
   closeCount_other: '{{count}}× zu eng überholt',
   distribution: {
-    share_one: '{{close}} von {{total}} Überholvorgang zu eng',
-    share_other: '{{close}} von {{total}} Überholvorgängen zu eng',
+    share_one: '{{close}} von {{total}} Mal zu eng überholt',
+    share_other: '{{close}} von {{total}} Malen zu eng überholt',
     limit: 'Grenzwert {{threshold}}',
     chartLabel: 'Verteilung der Abstände, dein Grenzwert liegt bei {{threshold}}. {{bins}}',
     binLabel: 'Ab {{gap}}: {{count}}',

@@ -31,7 +31,7 @@ export const rides: Translation<typeof english> = {
     open: 'Filter',
     title: 'Fahrten filtern',
     hasIncidents: 'Mit Vorfällen',
-    hasIncidentsHint: 'Zu eng überholt oder gestürzt',
+    hasIncidentsHint: 'Zu eng oder Sturz',
     dateRange: 'Zeitraum',
     anyDate: 'Beliebig',
     previousMonth: 'Voriger Monat',

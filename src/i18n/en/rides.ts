@@ -17,7 +17,7 @@ export const rides = {
   fallCount_other: '{{count}} falls',
   empty: {
     title: 'No rides yet — sync your unit.',
-    message: 'Each ride shows you where cars passed too close.',
+    message: 'See where cars passed too close.',
     pair: 'Pair a unit',
   },
   noMatch: {
@@ -45,7 +45,7 @@ export const rides = {
     delete: 'Delete ride',
     mapLabel: 'Map of the route, {{distance}}. Close overtakes: {{close}}. Falls: {{falls}}.',
     noRoute: 'No route recorded',
-    noRouteMessage: 'There was no GPS signal during this ride.',
+    noRouteMessage: 'This ride had no GPS signal.',
     gapNote: 'A dashed line marks a gap in the recording.',
     origin: 'Recorded by {{name}} with a threshold of {{threshold}}.',
     rebuiltTimes: 'The sensor’s clock was wrong for part of this ride, so its times were rebuilt.',

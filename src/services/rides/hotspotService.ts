@@ -10,6 +10,7 @@ import { buildGapDistribution, type GapDistribution } from '../../domain/gapDist
 import {
   findHotspots,
   getPeriodStart,
+  isHotspotOnLines,
   selectHotspot,
   type Hotspot,
   type HotspotPeriod,
@@ -18,8 +19,8 @@ import { DEFAULT_THRESHOLD_CM } from '../../domain/overtakes';
 import type { RouteLine } from '../../domain/types';
 import type { ServiceContext } from '../serviceContext';
 
-/** The highest ranks each bring a route to the map, which has no streets of its own. */
-const CONTEXT_ROUTE_COUNT = 5;
+const CONTEXT_HOTSPOT_COUNT = 12;
+const MAX_CONTEXT_ROUTE_COUNT = 5;
 
 export interface HotspotOverview {
   /** In rank order. */
@@ -48,11 +49,19 @@ export function createHotspotService({
   platform: { clock },
   database,
 }: ServiceContext): HotspotService {
+  /** The canvas has no streets, so a few of the rider's routes show where the top ranks are. */
   async function loadContextLines(hotspots: Hotspot[]): Promise<RouteLine[]> {
-    const rideIds = new Set(
-      hotspots.slice(0, CONTEXT_ROUTE_COUNT).map((hotspot) => hotspot.closestRideId),
-    );
-    const routes = await Promise.all([...rideIds].map((rideId) => getRouteLines(database, rideId)));
+    const routes: RouteLine[][] = [];
+    for (const hotspot of hotspots.slice(0, CONTEXT_HOTSPOT_COUNT)) {
+      const [rideId] = hotspot.rideIds;
+      if (
+        rideId &&
+        routes.length < MAX_CONTEXT_ROUTE_COUNT &&
+        !isHotspotOnLines(hotspot, routes.flat())
+      ) {
+        routes.push(await getRouteLines(database, rideId));
+      }
+    }
     return routes.flat();
   }
 
