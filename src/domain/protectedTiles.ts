@@ -1,7 +1,13 @@
 import { projectToGrid, unprojectFromGrid, type GridPoint } from '../../protocol/grid';
 import { measureSeparationM } from './distance';
+import {
+  calculatePlaneBounds,
+  projectToPlane,
+  unprojectFromPlane,
+  type PlaneBounds,
+} from './mercator';
 import { findStops, MIN_STOP_DURATION_MS, STOP_RADIUS_M, type Stop } from './stops';
-import type { Position, RoutePoint } from './types';
+import type { RoutePoint } from './types';
 
 const TILE_SIZE_M = 1000;
 /** 300 m, plus 1 m for the approximation in `measureTileDistanceM`. */
@@ -28,17 +34,11 @@ export function getTileId({ eastingM, northingM }: GridPoint): string {
   return `N${floorToTile(northingM)}E${floorToTile(eastingM)}`;
 }
 
-/** Projects only four corners, so that a long stop costs no more projections than a short one. */
-function calculateGridBox(positions: readonly Position[]): GridBox {
-  const min = { lat: Infinity, lon: Infinity };
-  const max = { lat: -Infinity, lon: -Infinity };
-  for (const { lat, lon } of positions) {
-    min.lat = Math.min(min.lat, lat);
-    min.lon = Math.min(min.lon, lon);
-    max.lat = Math.max(max.lat, lat);
-    max.lon = Math.max(max.lon, lon);
-  }
-  const corners = [min, max, { ...min, lon: max.lon }, { ...max, lon: min.lon }].map(projectToGrid);
+/** Only four corners go through the grid's costly projection, however long a stop is. */
+function toGridBox({ min, max }: PlaneBounds): GridBox {
+  const corners = [min, max, { x: min.x, y: max.y }, { x: max.x, y: min.y }]
+    .map(unprojectFromPlane)
+    .map(projectToGrid);
   const eastingsM = corners.map(({ eastingM }) => eastingM);
   const northingsM = corners.map(({ northingM }) => northingM);
   return {
@@ -124,5 +124,8 @@ export function findProtectedTileIds(
       .filter((stop) => !isMidRideStopAfterFall(stop, cleanedRoute, fallTimes))
       .map(({ startIndex, endIndex }) => cleanedRoute.slice(startIndex, endIndex + 1)),
   ];
-  return new Set(protectedPointGroups.map(calculateGridBox).flatMap(findNearbyTileIds));
+  const protectedBoxes = protectedPointGroups
+    .flatMap((points) => calculatePlaneBounds(points.map(projectToPlane)) ?? [])
+    .map(toGridBox);
+  return new Set(protectedBoxes.flatMap(findNearbyTileIds));
 }
