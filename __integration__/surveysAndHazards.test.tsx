@@ -64,12 +64,12 @@ describe('a survey', () => {
 
 describe('a hazard report', () => {
   it('asks for what is missing, and then shares the finished message', async () => {
-    const platform = await renderTestApp();
+    const platform = await renderTestApp({ seed: seedRide });
     await openTab('Share');
     await press('Report a hazard to your city');
 
     await press('Share report');
-    await screen.findByText('Choose a place on the map, or name the street.');
+    await screen.findByText('Say where the hazard is.');
     await press('Choose the centre of the map');
     await press('Dangerous junction', 'radio');
     await typeText('Description (optional)', 'Drivers turn without looking.');
@@ -77,7 +77,7 @@ describe('a hazard report', () => {
 
     expect(platform.recorded.sharedTexts).toEqual([
       expect.stringMatching(
-        /Problem: Dangerous junction\nCoordinates: 51\.\d{5}, 10\.\d{5}\n.*\n\nDrivers turn without/,
+        /Problem: Dangerous junction\nCoordinates: 51\.\d{5}, 12\.\d{5}\n.*\n\nDrivers turn without/,
       ),
     ]);
   });
@@ -95,6 +95,16 @@ describe('a hazard report', () => {
     const [message] = platform.recorded.sharedTexts;
     expect(message).toContain('Coordinates: 51.32248, 12.37000');
     expect(message).toContain('1 close overtake, smallest gap 120\u00a0cm');
+  });
+
+  it('takes no position from a map that has neither routes nor streets', async () => {
+    await renderTestApp();
+    await openTab('Share');
+
+    await press('Report a hazard to your city');
+
+    await screen.findByText('Without rides or the street map, name the place below.');
+    expect(screen.queryByRole('button', { name: 'Choose the centre of the map' })).toBeNull();
   });
 
   it('leaves without a question once the rider is done', async () => {

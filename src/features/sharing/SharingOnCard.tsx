@@ -79,11 +79,11 @@ export function SharingOnCard(): ReactElement {
   return (
     <Card>
       <PendingCount count={status.pendingCount} isOn />
-      {isQueuing && <QueuingProgress />}
-      {!isQueuing && isEmpty && <EmptyQueue />}
+      {isEmpty && (isQueuing ? <SharingIllustration hasCells /> : <EmptyQueue />)}
       {!isEmpty && <PendingCellsMap cells={status.pendingCells} />}
+      {isQueuing && <QueuingProgress />}
       {!isQueuing && !isEmpty && <UploadControls counts={status.pendingCounts} />}
-      <Divider />
+      {!isQueuing && <Divider />}
       <LastUpload upload={status.lastUpload} />
     </Card>
   );

@@ -21,7 +21,6 @@ export function UploadControls({
   const isBusy = isUploading || uploadNow.isPending || retryUpload.isPending;
   const hasFailed = counts.failed > 0 && !isBusy;
   const isWaiting = counts.requested > 0 && !isBusy;
-  const hasNewSegments = counts.ready > 0;
   useAnnouncement(hasFailed ? t('sharing.failed.title') : undefined);
   useAnnouncement(isWaiting ? t('sharing.requested.title') : undefined);
 
@@ -50,16 +49,20 @@ export function UploadControls({
           message={t('sharing.deferred', { count: counts.deferred })}
         />
       )}
-      <Button
-        label={t(isBusy ? 'sharing.uploading' : 'sharing.uploadNow')}
-        icon="cloud-upload-outline"
-        isBusy={isBusy}
-        isDisabled={backendUrl === null || !hasNewSegments}
-        onPress={uploadNow.mutate}
-      />
-      <Typography variant="caption" color="textMuted" align="center">
-        {t('sharing.noRecall')}
-      </Typography>
+      {(counts.ready > 0 || isBusy) && (
+        <>
+          <Button
+            label={t(isBusy ? 'sharing.uploading' : 'sharing.uploadNow')}
+            icon="cloud-upload-outline"
+            isBusy={isBusy}
+            isDisabled={backendUrl === null}
+            onPress={uploadNow.mutate}
+          />
+          <Typography variant="caption" color="textMuted" align="center">
+            {t('sharing.noRecall')}
+          </Typography>
+        </>
+      )}
     </>
   );
 }

@@ -3,16 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
 import { FormProblem } from '../../components/FormProblem';
-import { Button, Column, ProgressBar, Screen, Typography } from '../../components/ui';
-import {
-  countAnsweredQuestions,
-  findDraftProblem,
-  type Survey,
-  type SurveyDraft,
-} from '../../domain/surveys';
+import { Button, Screen } from '../../components/ui';
+import { findDraftProblem, type Survey, type SurveyDraft } from '../../domain/surveys';
 import { useSaveDraft, useSubmitAnswer } from '../../hooks/useSurveys';
 import { ContactCard } from './ContactCard';
 import { QuestionCard } from './QuestionCard';
+import { SurveyHero } from './SurveyHero';
 import { useSurveySummary } from './useSurveySummary';
 
 const EMPTY_DRAFT: SurveyDraft = { answers: {}, contactEmail: null };
@@ -27,8 +23,6 @@ export function SurveyForm({ survey }: { survey: Survey }): ReactElement {
   const [wasSubmitted, setWasSubmitted] = useState(false);
 
   const { questions } = survey;
-  const answeredCount = countAnsweredQuestions(draft.answers, questions);
-  const progress = t('surveys.progress', { answeredCount, totalCount: questions.length });
   const draftProblem = findDraftProblem(draft, questions);
   const hasFailed = survey.answer?.status === 'failed';
   const rejection = hasFailed && !submitAnswer.isPending ? 'rejected' : null;
@@ -61,18 +55,7 @@ export function SurveyForm({ survey }: { survey: Survey }): ReactElement {
 
   return (
     <Screen title={t('surveys.title')} subtitle={summary} footer={footer}>
-      <Column gap="sm">
-        <Typography variant="heading" role="heading">
-          {survey.title}
-        </Typography>
-        <Typography variant="label" color="textMuted">
-          {t('surveys.intro')}
-        </Typography>
-        <ProgressBar fraction={answeredCount / questions.length} label={progress} />
-        <Typography variant="caption" color="textMuted" aria-hidden>
-          {progress}
-        </Typography>
-      </Column>
+      <SurveyHero survey={survey} answers={draft.answers} />
       {questions.map((question) => (
         <QuestionCard
           key={question.id}

@@ -8,17 +8,19 @@ export const hazardReport: Translation<typeof english> = {
   disclosure: {
     title: 'Diese Meldung ist nicht anonym',
     message:
-      'Du verschickst sie selbst per E-Mail oder Messenger. Sie enthält kein Video und keine Strecke.',
+      'Du verschickst sie selbst per Mail oder Messenger. Sie enthält kein Video und keine Strecke.',
   },
   place: {
     section: 'Wo ist die Stelle?',
     mapLabel: 'Karte zum Auswählen der Gefahrenstelle',
     markerLabel: 'Gewählte Stelle',
     prompt: 'Tippe die Stelle auf der Karte an.',
+    noOrientation: 'Ohne Fahrten und Straßenkarte nennst du die Stelle am besten unten.',
     chosen: 'Gewählt: {{coordinates}}',
+    clear: 'Gewählte Stelle entfernen',
     name: 'Straße oder Ort',
     namePlaceholder: 'Zum Beispiel Bahnhofstraße',
-    missing: 'Tippe die Stelle auf der Karte an oder nenne die Straße.',
+    missing: 'Gib an, wo die Gefahrenstelle ist.',
   },
   category: { section: 'Was ist das Problem?', missing: 'Wähle aus, was das Problem ist.' },
   categories: {

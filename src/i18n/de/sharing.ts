@@ -25,9 +25,9 @@ export const sharing: Translation<typeof english> = {
     label_one: 'Karte mit {{count, number}} Quadrat, das gesendet würde',
     label_other: 'Karte mit {{count, number}} Quadraten, die gesendet würden',
     incident: 'Zu eng oder Sturz',
-    overtake: 'Nur überholt',
+    overtake: 'Sonstige',
     caption:
-      'Gesendet werden nur diese Quadrate mit Stunde und Anzahl, nicht deine Strecke, dein Start oder dein Ziel.',
+      'Gesendet werden nur diese Quadrate mit Stunde und Anzahl, nicht deine GPS-Spur, dein Start oder dein Ziel.',
   },
   uploadNow: 'Jetzt hochladen',
   uploading: 'Wird hochgeladen',

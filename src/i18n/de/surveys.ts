@@ -22,7 +22,7 @@ export const surveys: Translation<typeof english> = {
   questionCount_one: '{{count}} Frage',
   questionCount_other: '{{count}} Fragen',
   closesOn: 'bis {{date}}',
-  closedOn: 'beendet am {{date}}',
+  closedOn: 'bis {{date}}',
   states: {
     draft: 'Entwurf',
     queued: 'Vorgemerkt',
@@ -45,8 +45,8 @@ export const surveys: Translation<typeof english> = {
   submit: 'Antworten senden',
   errors: {
     noAnswer: 'Beantworte mindestens eine Frage.',
-    invalidEmail: 'Prüfe deine E-Mail-Adresse oder entferne den Haken beim Kontakt.',
-    rejected: 'Der Server hat deine Antworten abgelehnt. Sie bleiben hier gespeichert.',
+    invalidEmail: 'Prüfe deine E-Mail-Adresse.',
+    rejected: 'Vom Server abgelehnt. Deine Antworten bleiben gespeichert.',
   },
   results: {
     sent: { title: 'Danke fürs Mitmachen', message: 'Deine Antworten wurden gesendet.' },

@@ -4,17 +4,19 @@ export const hazardReport = {
   subtitle: 'A message to your city',
   disclosure: {
     title: 'This report is not anonymous',
-    message: 'You send it from your own mail or messaging app. It includes no video and no route.',
+    message: 'You send it from your own mail or chat app. It includes no video or route.',
   },
   place: {
     section: 'Where is it?',
     mapLabel: 'Map for choosing the place of the hazard',
     markerLabel: 'Chosen place',
     prompt: 'Tap the map to choose the place.',
+    noOrientation: 'Without rides or the street map, name the place below.',
     chosen: 'Chosen: {{coordinates}}',
+    clear: 'Remove the chosen place',
     name: 'Street or landmark',
     namePlaceholder: 'For example, Station Road',
-    missing: 'Choose a place on the map, or name the street.',
+    missing: 'Say where the hazard is.',
   },
   category: { section: 'What is the problem?', missing: 'Choose what the problem is.' },
   categories: {

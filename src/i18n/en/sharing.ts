@@ -23,7 +23,7 @@ export const sharing = {
     incident: 'Close overtake or fall',
     overtake: 'Other overtakes',
     caption:
-      'Only these squares, their hour and counts are sent. Your route, start and end are not.',
+      'Only these squares, their hour and counts are sent. Your GPS track, start and end are not.',
   },
   uploadNow: 'Upload now',
   uploading: 'Uploading',
@@ -53,17 +53,17 @@ export const sharing = {
     counts: {
       title: 'Only counts leave your phone',
       message:
-        'Overtakes, gaps under 150 cm and falls, per 100 m square and hour. No name, unit number or video.',
+        'Overtakes, gaps under 150\u00a0cm and falls, per 100\u00a0m square and hour. No name, unit number or video.',
     },
     hiddenAreas: {
       title: 'Start, end and stops stay hidden',
       message:
-        'So does at least 300 m around them, often a kilometre. That is why a short ride shares nothing.',
+        'So does at least 300\u00a0m around them, often a kilometre. That is why a short ride shares nothing.',
     },
     schedule: {
-      title: 'You have 7 days to change your mind',
+      title: 'You have 7 days to decide',
       message:
-        'Unless you upload sooner, Leeway sends once a week what has waited 7 days. Delete a ride before then, and it is never sent.',
+        'Unless you upload sooner, Leeway sends once a week what has waited 7\u00a0days. Delete a ride before then, and it is never sent.',
     },
     totals: {
       title: 'Sent counts can’t be recalled',
@@ -74,7 +74,7 @@ export const sharing = {
   connection: {
     offline: {
       title: 'You’re offline',
-      message: 'This is what is saved on your phone. Uploads and answers wait until you’re online.',
+      message: 'You see what is saved on your phone. Uploads wait until you’re back online.',
     },
     onUnitWifi: {
       title: 'Connected to your unit',

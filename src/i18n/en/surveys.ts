@@ -39,7 +39,7 @@ export const surveys = {
   submit: 'Submit answers',
   errors: {
     noAnswer: 'Answer at least one question.',
-    invalidEmail: 'Check your e-mail address, or untick “The city may contact me”.',
+    invalidEmail: 'Check your e-mail address.',
     rejected: 'The server didn’t accept your answers. They are still saved here.',
   },
   results: {
