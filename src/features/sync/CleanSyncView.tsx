@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -14,6 +15,7 @@ export function CleanSyncView({ session, device }: SyncViewProps): ReactElement 
   const { t } = useTranslation();
   const { showSuccess } = useToasts();
   const system = useSystem();
+  const isFocused = useIsFocused();
   const leaveSync = useLeaveSync(session.request);
 
   const finishSync = useEffectEvent(() => {
@@ -21,7 +23,12 @@ export function CleanSyncView({ session, device }: SyncViewProps): ReactElement 
     showSuccess(describeCopiedItems(summarizeSync(session.store.getState().rides), t));
     leaveSync();
   });
-  useEffect(() => finishSync(), []);
+  // The sync can end while the manual covers this screen. Leaving then would close the manual.
+  useEffect(() => {
+    if (isFocused) {
+      finishSync();
+    }
+  }, [isFocused]);
 
   return (
     <SyncLayout device={device}>
