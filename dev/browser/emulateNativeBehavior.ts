@@ -2,7 +2,12 @@ import { BackHandler, TextInput } from 'react-native';
 
 /** A browser scrolls a clipping view to reveal the focused element, which would shift a sheet. */
 function resetClippedScroll({ target }: Event): void {
-  if (target instanceof HTMLElement && getComputedStyle(target).overflowY === 'hidden') {
+  // Assigning scrollTop also stops a horizontal scroll, so an unshifted view is left alone.
+  if (
+    target instanceof HTMLElement &&
+    target.scrollTop > 0 &&
+    getComputedStyle(target).overflowY === 'hidden'
+  ) {
     target.scrollTop = 0;
   }
 }

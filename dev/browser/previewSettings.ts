@@ -21,6 +21,8 @@ const switchesSchema = z.strictObject({
   videoSurface: z.enum(['working', 'undecodable', 'crashing']).default('working'),
   /** Read at launch. `none` is a build without a Maps key; `pending` never loads its tiles. */
   streetMap: z.enum(['none', 'working', 'pending']).default('none'),
+  /** Read at launch. The system's text size. */
+  fontScale: z.number().min(1).max(3).default(1),
   /** Read at launch. */
   operator: z.object({ name: z.string(), contact: z.string() }).nullable().default(null),
 });

@@ -1,5 +1,7 @@
 import type { ElementHandle, Page } from 'playwright-core';
 
+import { hideToasts } from '../support/actions';
+
 /** Longer than a sheet's spring and a screen's transition. */
 const SETTLE_MS = 600;
 const MAX_PAGE_COUNT = 6;
@@ -7,6 +9,7 @@ const MAX_PAGE_COUNT = 6;
 export async function capturePage(page: Page, pathPrefix: string): Promise<void> {
   await page.waitForTimeout(SETTLE_MS);
   await page.screenshot({ path: `${pathPrefix}.png` });
+  await hideToasts(page);
 }
 
 /** The topmost vertically scrollable element in the lower part of the viewport, or null. */

@@ -1,4 +1,4 @@
-/** `npm run screenshots -- [area…] [--language en|de] [--scene text]` */
+/** `npm run screenshots -- [area…] [--language en|de] [--scene text] [--large-text]` */
 import { readdirSync, rmSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
@@ -19,12 +19,17 @@ interface Job {
   area: string;
   language: Language;
   scene: Scene;
+  hasLargeText: boolean;
 }
 
 async function listJobs(): Promise<Job[]> {
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { language: { type: 'string' }, scene: { type: 'string', default: '' } },
+    options: {
+      language: { type: 'string' },
+      scene: { type: 'string', default: '' },
+      'large-text': { type: 'boolean', default: false },
+    },
   });
   const allAreas = readdirSync(SCENES_DIRECTORY).map((name) => path.basename(name, '.ts'));
   const areas = positionals.length > 0 ? z.enum(allAreas).array().parse(positionals) : allAreas;
@@ -37,7 +42,8 @@ async function listJobs(): Promise<Job[]> {
   for (const area of areas) {
     const { scenes }: { scenes: Scene[] } = await import(`./scenes/${area}.ts`);
     for (const scene of scenes.filter(({ name }) => name.includes(values.scene))) {
-      jobs.push(...languages.map((language) => ({ area, language, scene })));
+      const hasLargeText = values['large-text'];
+      jobs.push(...languages.map((language) => ({ area, language, scene, hasLargeText })));
     }
   }
   if (jobs.length === 0) {
@@ -47,9 +53,10 @@ async function listJobs(): Promise<Job[]> {
 }
 
 /** Returns the reasons why the scene failed. */
-async function runJob({ area, language, scene }: Job): Promise<string[]> {
+async function runJob({ area, language, scene, hasLargeText }: Job): Promise<string[]> {
+  const directoryName = hasLargeText ? `${language}-large-text` : language;
   const getPathPrefix = (name: string): string =>
-    path.join(OUTPUT_DIRECTORY, language, `${area}-${name}`);
+    path.join(OUTPUT_DIRECTORY, directoryName, `${area}-${name}`);
   const failurePathPrefix = getPathPrefix(`FAILED-${scene.name.replace(/\W+/g, '-')}`);
   rmSync(`${failurePathPrefix}.png`, { force: true });
 
@@ -57,7 +64,8 @@ async function runJob({ area, language, scene }: Job): Promise<string[]> {
     ...scene.options,
     settings: { hasCompletedWelcome: true, ...scene.options?.settings },
     language,
-    viewport: VIEWPORTS[language],
+    switches: { fontScale: hasLargeText ? 2 : 1, ...scene.options?.switches },
+    viewport: hasLargeText ? DEFAULT_VIEWPORT : VIEWPORTS[language],
     deviceScaleFactor: 2,
   };
   const failures: string[] = [];

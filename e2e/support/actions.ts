@@ -50,3 +50,10 @@ export async function pickFiles(
   const [chooser] = await Promise.all([page.waitForEvent('filechooser'), action()]);
   await chooser.setFiles(files);
 }
+
+/** Scenes are faster than a rider, so a toast would otherwise cover the following screens. */
+export async function hideToasts(page: Page): Promise<void> {
+  await page.getByTestId('toast').evaluateAll((toasts) => {
+    toasts.forEach((toast) => (toast.style.visibility = 'hidden'));
+  });
+}

@@ -10,7 +10,7 @@ import { Icon, Row, Typography } from './ui';
 function renderToast({ message, type }: { message: ReactNode; type?: string }): ReactElement {
   const isError = type === 'danger';
   return (
-    <Row gap="sm" role="alert" style={[styles.toast, isError && styles.error]}>
+    <Row gap="sm" role="alert" testID="toast" style={[styles.toast, isError && styles.error]}>
       <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} color="white" />
       <Typography variant="label" color="white">
         {message}

@@ -32,6 +32,8 @@ export function TabNavigator(): ReactElement {
         headerShown: false,
         title: t(`common.tabs.${route.name}`),
         tabBarAccessibilityLabel: t(`common.tabs.${route.name}`),
+        // Five labels fit only at this size. iOS enlarges a label on a long press.
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textMuted,
