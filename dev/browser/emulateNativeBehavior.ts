@@ -21,4 +21,6 @@ export function emulateNativeBehavior(): void {
   // As on iOS, the listener is never called. react-native-web logs an error instead.
   Object.assign(BackHandler, { addEventListener: () => ({ remove: () => undefined }) });
   document.addEventListener('scroll', resetClippedScroll, { capture: true });
+  // A phone draws no focus ring of its own around a field.
+  document.head.insertAdjacentHTML('beforeend', '<style>input, textarea { outline: none }</style>');
 }

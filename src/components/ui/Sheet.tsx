@@ -115,6 +115,7 @@ export function Sheet({
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
+          collapsable={false}
           // A sheet that is sliding out takes no second tap.
           aria-hidden={!isOpen}
           onAccessibilityEscape={isDismissible ? onClose : undefined}

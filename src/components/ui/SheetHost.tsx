@@ -20,7 +20,8 @@ export function SheetHost({ children }: { children: ReactNode }): ReactElement {
   return (
     <OpenSheetCountContext value={setOpenSheetCount}>
       <BottomSheetModalProvider>
-        <Column isFlexible aria-hidden={openSheetCount > 0}>
+        {/* Without collapsable={false}, each change of aria-hidden reparents the native stack. */}
+        <Column isFlexible collapsable={false} aria-hidden={openSheetCount > 0}>
           {children}
         </Column>
       </BottomSheetModalProvider>

@@ -71,8 +71,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     borderWidth: sizes.focusBorder,
     borderColor: colors.field,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     backgroundColor: colors.field,
     color: colors.text,
     fontFamily: fonts.regular,
