@@ -100,6 +100,15 @@ describe('Android', () => {
     ]);
   });
 
+  it('removes the second declaration of location that RxAndroidBle would merge in', () => {
+    const elements = findElements(MANIFEST, 'uses-permission-sdk-23');
+
+    expect(elements.filter(isRemoved).map(getName)).toEqual([
+      'ACCESS_COARSE_LOCATION',
+      'ACCESS_FINE_LOCATION',
+    ]);
+  });
+
   it.each([
     ['BLUETOOTH', '30'],
     ['BLUETOOTH_ADMIN', '30'],
