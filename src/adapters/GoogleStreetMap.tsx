@@ -1,5 +1,5 @@
 import { memo, useMemo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import MapView, {
   Marker,
   Polyline,
@@ -15,6 +15,7 @@ import fallImage from '../../assets/markers/fall.png';
 import overtakeImage from '../../assets/markers/overtake.png';
 import selectionImage from '../../assets/markers/selection.png';
 import startImage from '../../assets/markers/start.png';
+import { measureSeparationM } from '../domain/distance';
 import type { Position, RouteLine } from '../domain/types';
 import type { MapBounds, MapMarker, MapMarkerKind, StreetMapProps } from '../platform';
 import { colors } from '../theme';
@@ -22,10 +23,11 @@ import { colors } from '../theme';
 const REGION_PADDING_FACTOR = 1.3;
 /** About 300 m, so that a single position still shows its streets. */
 const MIN_REGION_SPAN_DEGREES = 0.003;
-/** Every marker is a native view. Beyond this count, ordinary overtakes are left out. */
-const MAX_MARKER_COUNT = 100;
+/** Every marker is a native view, and a ride can have 5,000 events. */
+const MAX_MARKER_COUNT = 200;
 const ROUTE_WIDTH = 4;
-const GAP_DASH_PATTERN = [8, 8];
+const ANDROID_DASH_LENGTH_PX = 8;
+const IOS_DASH_COUNT_PER_DIAGONAL = 60;
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 
 /** Android keeps only the hue of `pinColor`, which turns black into red, so markers are images. */
@@ -53,13 +55,36 @@ function toRegion({ southWest, northEast }: MapBounds): Region {
   };
 }
 
-const RoutePolyline = memo(function RoutePolyline({ line }: { line: RouteLine }) {
+/** Android measures a dash in pixels, and iOS in metres on the ground. */
+function calculateDashLength({ southWest, northEast }: MapBounds): number {
+  return Platform.OS === 'ios'
+    ? Math.max(1, measureSeparationM(southWest, northEast) / IOS_DASH_COUNT_PER_DIAGONAL)
+    : ANDROID_DASH_LENGTH_PX;
+}
+
+/** Beyond the limit, ordinary overtakes are left out, and then the last of the close ones. */
+function limitMarkers(markers: MapMarker[]): MapMarker[] {
+  if (markers.length <= MAX_MARKER_COUNT) {
+    return markers;
+  }
+  return [
+    ...markers.filter(({ kind }) => kind !== 'overtake' && kind !== 'close_overtake'),
+    ...markers.filter(({ kind }) => kind === 'close_overtake'),
+  ].slice(0, MAX_MARKER_COUNT);
+}
+
+interface RoutePolylineProps {
+  line: RouteLine;
+  dashLength: number;
+}
+
+const RoutePolyline = memo(function RoutePolyline({ line, dashLength }: RoutePolylineProps) {
   return (
     <Polyline
       coordinates={line.points.map(toLatLng)}
       strokeColor={colors.primary}
       strokeWidth={ROUTE_WIDTH}
-      lineDashPattern={line.isGap ? GAP_DASH_PATTERN : undefined}
+      lineDashPattern={line.isGap ? [dashLength, dashLength] : undefined}
     />
   );
 });
@@ -91,13 +116,8 @@ export function GoogleStreetMap({
   onPositionPress,
   onLoaded,
 }: StreetMapProps): ReactElement {
-  const mountedMarkers = useMemo(
-    () =>
-      markers.length > MAX_MARKER_COUNT
-        ? markers.filter((marker) => marker.kind !== 'overtake')
-        : markers,
-    [markers],
-  );
+  const mountedMarkers = useMemo(() => limitMarkers(markers), [markers]);
+  const dashLength = calculateDashLength(initialBounds);
 
   function reportPosition({ nativeEvent: { action, coordinate } }: MapPressEvent): void {
     if (action !== 'marker-press') {
@@ -119,7 +139,7 @@ export function GoogleStreetMap({
       onPress={reportPosition}
     >
       {lines.map((line, index) => (
-        <RoutePolyline key={index} line={line} />
+        <RoutePolyline key={index} line={line} dashLength={dashLength} />
       ))}
       {mountedMarkers.map((marker) => (
         <ImageMarker key={marker.id} marker={marker} onPress={onMarkerPress} />

@@ -1,4 +1,5 @@
 import { fireEvent, render, screen } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 
 import fallImage from '../../../assets/markers/fall.png';
 import { GoogleStreetMap } from '../GoogleStreetMap';
@@ -56,7 +57,15 @@ it('dashes only a recording gap', () => {
 
   const dashPatterns = map.findAllByType('Polyline').map(({ props }) => props.lineDashPattern);
 
-  expect(dashPatterns).toEqual([undefined, [8, 8]]);
+  expect(dashPatterns).toEqual([undefined, expect.any(Array)]);
+});
+
+it('gives the dash length in metres on iOS, and in pixels on Android', () => {
+  const map = renderMap({ lines: [{ isGap: true, points: [SOUTH_WEST, NORTH_EAST] }] });
+
+  const [dashLength] = map.findByType('Polyline').props.lineDashPattern;
+
+  expect(dashLength).toBeCloseTo(Platform.OS === 'ios' ? 297 : 8, -1);
 });
 
 it('draws a fall with the bundled black image', () => {
@@ -69,11 +78,22 @@ it('draws a fall with the bundled black image', () => {
 });
 
 it('leaves out ordinary overtakes when there are too many markers', () => {
-  const overtakes = Array.from({ length: 100 }, (_, index) => createMarker('overtake', `${index}`));
+  const overtakes = Array.from({ length: 200 }, (_, index) => createMarker('overtake', `${index}`));
 
   const map = renderMap({ markers: [...overtakes, createMarker('close_overtake')] });
 
   expect(map.findAllByType('Marker')).toEqual([screen.getByLabelText('close_overtake')]);
+});
+
+it('mounts 200 of 5,000 markers, with the fall among them', () => {
+  const closeOvertakes = Array.from({ length: 4_999 }, (_, index) =>
+    createMarker('close_overtake', `${index}`),
+  );
+
+  const map = renderMap({ markers: [...closeOvertakes, createMarker('fall')] });
+
+  expect(map.findAllByType('Marker')).toHaveLength(200);
+  expect(screen.getByLabelText('fall')).toBeOnTheScreen();
 });
 
 it('reports the id of a pressed marker', () => {
