@@ -1,9 +1,14 @@
-import { PermissionsAndroid, Platform } from 'react-native';
+import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 import { BleManager, ScanMode, State, type Device } from 'react-native-ble-plx';
 
 import { LeewayError, type ErrorKind } from '../lib/errors';
 import { throwIfAborted } from '../lib/timers';
-import type { Advertisement, BluetoothClient, BluetoothConnection } from '../platform';
+import type {
+  Advertisement,
+  BluetoothClient,
+  BluetoothConnection,
+  BluetoothOperation,
+} from '../platform';
 import {
   ERROR_KIND_BY_STATE,
   getRadioErrorKind,
@@ -24,17 +29,23 @@ function encodeBase64(bytes: Uint8Array): string {
   return btoa(String.fromCharCode(...bytes));
 }
 
+function listAndroidPermissions(apiLevel: number, operation: BluetoothOperation): Permission[] {
+  const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_FINE_LOCATION } =
+    PermissionsAndroid.PERMISSIONS;
+  if (apiLevel >= ANDROID_12_API_LEVEL) {
+    return [BLUETOOTH_SCAN, BLUETOOTH_CONNECT];
+  }
+  // A rider who refuses location can still sync a paired unit, by joining its Wi-Fi manually.
+  return operation === 'scan' ? [ACCESS_FINE_LOCATION] : [];
+}
+
 /** iOS prompts when the manager is constructed, and reports the answer as a state. */
-async function requestAndroidPermissions(): Promise<void> {
+async function requestAndroidPermissions(operation: BluetoothOperation): Promise<void> {
   if (Platform.OS !== 'android') {
     return;
   }
-  const { BLUETOOTH_SCAN, BLUETOOTH_CONNECT, ACCESS_FINE_LOCATION } =
-    PermissionsAndroid.PERMISSIONS;
   const results = await PermissionsAndroid.requestMultiple(
-    Platform.Version >= ANDROID_12_API_LEVEL
-      ? [BLUETOOTH_SCAN, BLUETOOTH_CONNECT]
-      : [ACCESS_FINE_LOCATION],
+    listAndroidPermissions(Platform.Version, operation),
   );
   if (Object.values(results).some((result) => result !== PermissionsAndroid.RESULTS.GRANTED)) {
     throw new LeewayError(
@@ -133,8 +144,8 @@ export function createBluetoothClient(): BluetoothClient {
   }
 
   return {
-    async prepare() {
-      await requestAndroidPermissions();
+    async prepare(operation) {
+      await requestAndroidPermissions(operation);
       const state = await waitForSettledState(getManager());
       const kind = ERROR_KIND_BY_STATE[state];
       if (kind) {

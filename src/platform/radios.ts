@@ -16,12 +16,14 @@ export interface BluetoothConnection {
   disconnect(): Promise<void>;
 }
 
+export type BluetoothOperation = 'scan' | 'connect';
+
 export interface BluetoothClient {
   /**
-   * Requests permission and waits for the radio. Rejects with `bluetoothOff`,
+   * Requests the permissions for `operation` and waits for the radio. Rejects with `bluetoothOff`,
    * `bluetoothUnsupported` or `bluetoothPermissionDenied`.
    */
-  prepare(): Promise<void>;
+  prepare(operation: BluetoothOperation): Promise<void>;
   /**
    * Reports advertisements until `signal` aborts, and then resolves. Rejects with
    * `bluetoothOff`, `bluetoothPermissionDenied` or `locationServicesOff`.

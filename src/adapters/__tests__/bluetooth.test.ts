@@ -69,12 +69,12 @@ describe('prepare', () => {
   ])('rejects the state %s with %s', async (state, kind) => {
     emitState(state);
 
-    await expect(createBluetoothClient().prepare()).rejects.toMatchObject({ kind });
+    await expect(createBluetoothClient().prepare('scan')).rejects.toMatchObject({ kind });
   });
 
   it.each(['Unknown', 'Resetting'])('waits for the state that follows %s', async (state) => {
     emitState(state);
-    const result = createBluetoothClient().prepare();
+    const result = createBluetoothClient().prepare('scan');
     await sleep(0);
 
     emitState('PoweredOff');
@@ -89,15 +89,23 @@ describe('prepare', () => {
     ])('requests the permissions of API level %i', async (apiLevel, permissions) => {
       setApiLevel(apiLevel);
 
-      await createBluetoothClient().prepare();
+      await createBluetoothClient().prepare('scan');
 
       expect(PermissionsAndroid.requestMultiple).toHaveBeenLastCalledWith(permissions);
+    });
+
+    it('requests no location for a connection to a paired unit', async () => {
+      setApiLevel(30);
+
+      await createBluetoothClient().prepare('connect');
+
+      expect(PermissionsAndroid.requestMultiple).toHaveBeenLastCalledWith([]);
     });
 
     it.each(['denied', 'never_ask_again'])('rejects the permission result %s', async (result) => {
       answerPermissions(result);
 
-      await expect(createBluetoothClient().prepare()).rejects.toMatchObject({
+      await expect(createBluetoothClient().prepare('scan')).rejects.toMatchObject({
         kind: 'bluetoothPermissionDenied',
       });
     });

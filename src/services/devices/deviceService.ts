@@ -44,10 +44,11 @@ export interface DeviceService {
   allowImportOfDeletedRides(deviceId: string): Promise<void>;
   /** Every session with a unit runs inside this queue. */
   runWithRadio: SerialQueue;
-  /** Stores what the unit reports and keeps the rider's name. Rejects with `notFound`. */
-  refreshDevice(info: UnitInfo): Promise<void>;
-  /** `link` must be connected to the device's unit. Does nothing without a pending threshold. */
-  writePendingThreshold(deviceId: string, link: UnitLink): Promise<void>;
+  /**
+   * Connects `link`, stores what the unit reports, and writes a pending threshold. The result has
+   * the threshold from before that write, with which the unit's rides were recorded.
+   */
+  connectToUnit(deviceId: string, link: UnitLink): Promise<UnitInfo>;
   recordSync(deviceId: string): Promise<void>;
 }
 
@@ -93,11 +94,6 @@ export function createDeviceService(
     }
   }
 
-  async function refreshDevice(info: UnitInfo): Promise<void> {
-    const { bleId, name } = await getDevice(info.serialNumber);
-    await storeUnitInfo(info, bleId, name);
-  }
-
   async function writePendingThreshold(deviceId: string, link: UnitLink): Promise<void> {
     const { pendingThresholdCm } = await getDevice(deviceId);
     if (pendingThresholdCm !== null) {
@@ -107,14 +103,19 @@ export function createDeviceService(
     }
   }
 
-  async function connectAndWriteThreshold(device: Device, link: UnitLink): Promise<void> {
-    await link.connect(device.bleId);
+  async function connectToUnit(deviceId: string, link: UnitLink): Promise<UnitInfo> {
+    const { bleId, name } = await getDevice(deviceId);
+    await link.connect(bleId);
     const info = await link.readInfo();
-    if (info.serialNumber !== device.id) {
-      throw new LeewayError('wrongUnit', `Expected ${device.id}, received ${info.serialNumber}`);
+    if (info.serialNumber !== deviceId) {
+      throw new LeewayError(
+        'wrongUnit',
+        `serialNumber must be ${deviceId}, received ${info.serialNumber}`,
+      );
     }
-    await refreshDevice(info);
-    await writePendingThreshold(device.id, link);
+    await storeUnitInfo(info, bleId, name);
+    await writePendingThreshold(deviceId, link);
+    return info;
   }
 
   return {
@@ -160,12 +161,11 @@ export function createDeviceService(
           `thresholdCm must be an integer from ${MIN_THRESHOLD_CM} to ${MAX_THRESHOLD_CM}, received ${thresholdCm}`,
         );
       }
-      const device = await getDevice(deviceId);
       await updatePendingThreshold(database, deviceId, thresholdCm);
       changes.notify('devices');
       try {
         await radio.runBackgroundTask((signal) =>
-          runSession(signal, (link) => connectAndWriteThreshold(device, link)),
+          runSession(signal, (link) => connectToUnit(deviceId, link)),
         );
         return 'written';
       } catch (error) {
@@ -191,8 +191,7 @@ export function createDeviceService(
     },
 
     runWithRadio: radio.runTask,
-    refreshDevice,
-    writePendingThreshold,
+    connectToUnit,
 
     async recordSync(deviceId) {
       await updateLastSyncAt(database, deviceId, platform.clock.now());

@@ -9,7 +9,7 @@ export interface RadioScheduler {
    * Runs a task that every later task aborts. Rejects with `cancelled` at once while a task of
    * `runTask` is running or waiting.
    */
-  runBackgroundTask(task: (signal: AbortSignal) => Promise<void>): Promise<void>;
+  runBackgroundTask(task: (signal: AbortSignal) => Promise<unknown>): Promise<void>;
 }
 
 export function createRadioScheduler(): RadioScheduler {

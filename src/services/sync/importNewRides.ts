@@ -62,15 +62,14 @@ async function handleFailure(run: SyncRun, deviceRideId: string, error: unknown)
   await assertUnitReachable(run);
 }
 
-/** Imports the data of each new ride. `isComplete` is false while a retry could bring more. */
 export async function importNewRides(
   run: SyncRun,
   { firmware, thresholdCm }: UnitInfo,
-): Promise<{ isComplete: boolean }> {
+): Promise<void> {
   const { deviceId, devices, reporter, signal } = run;
   const entries = await listNewRides(run);
   if (entries.length === 0) {
-    return { isComplete: true };
+    return;
   }
   const { name: deviceName } = await devices.getDevice(deviceId);
   const origin: RideOrigin = {
@@ -92,5 +91,4 @@ export async function importNewRides(
     await importRide(run, id, origin).catch((error) => handleFailure(run, id, error));
     meter.addAmount(1);
   }
-  return { isComplete: entries.every(({ id }) => reporter.getRide(id)?.status !== 'failed') };
 }

@@ -1,13 +1,12 @@
 import { listClipsToDownload, selectMissingClip } from '../../database/clips';
 import type { SyncProgress, SyncRequest } from '../../domain/syncProgress';
 import { getErrorKind } from '../../lib/errors';
-import { throwIfAborted } from '../../lib/timers';
 import { createSyncProgressStore, type SyncProgressStore } from '../../stores/syncProgressStore';
 import type { ServiceContext } from '../serviceContext';
 import type { JoinMethod, UnitInfo } from '../unit/types';
-import { joinUnitNetwork, readUnitInfo } from './connectToUnit';
 import { copyClips } from './copyClips';
 import { importNewRides } from './importNewRides';
+import { joinUnitNetwork } from './joinUnitNetwork';
 import { createProgressReporter } from './progressReporter';
 import type { SyncDependencies, SyncRun } from './syncRun';
 
@@ -29,13 +28,8 @@ export interface SyncSession {
 }
 
 async function syncAllRides(run: SyncRun, info: UnitInfo): Promise<void> {
-  const { database, deviceId, devices, link } = run;
-  const { isComplete } = await importNewRides(run, info);
-  // A ride takes the unit's threshold at import, so the threshold changes only when no ride that
-  // was recorded under the old one is left. After a failed write it stays pending.
-  if (isComplete) {
-    await devices.writePendingThreshold(deviceId, link).catch(() => throwIfAborted(run.signal));
-  }
+  const { database, deviceId, devices } = run;
+  await importNewRides(run, info);
   await devices.recordSync(deviceId);
   await copyClips(run, await listClipsToDownload(database, deviceId));
 }
@@ -46,10 +40,10 @@ async function syncOneClip(run: SyncRun, clipId: string): Promise<void> {
 }
 
 async function runSync(run: SyncRun, clipId: string | undefined): Promise<void> {
-  const { link, platform, reporter } = run;
+  const { deviceId, devices, link, platform, reporter } = run;
   try {
     platform.system.setKeepAwake(true);
-    const info = await readUnitInfo(run);
+    const info = await devices.connectToUnit(deviceId, link);
     await joinUnitNetwork(run, info);
     await (clipId === undefined ? syncAllRides(run, info) : syncOneClip(run, clipId));
     reporter.end(null);

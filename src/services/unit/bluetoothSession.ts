@@ -67,7 +67,7 @@ export function createBluetoothSession(
 
   return {
     async scan(onUnit) {
-      await runUntilAborted(() => bluetooth.prepare(), signal);
+      await runUntilAborted(() => bluetooth.prepare('scan'), signal);
       let hasTimedOut = false;
       const timer = setTimeout(() => {
         hasTimedOut = true;
@@ -94,7 +94,7 @@ export function createBluetoothSession(
 
     async connect(bleId) {
       stopScan();
-      await runUntilAborted(() => bluetooth.prepare(), signal);
+      await runUntilAborted(() => bluetooth.prepare('connect'), signal);
       connection = await bluetooth.connect(bleId, signal);
     },
 

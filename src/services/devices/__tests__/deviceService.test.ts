@@ -150,10 +150,12 @@ describe('setThreshold', () => {
   });
 
   it('keeps a value pending that the rider chose during a write', async () => {
-    const { devices, id } = await setUpPaired();
+    const { devices, simulator, id } = await setUpPaired();
     await devices.runWithRadio(async () => {
       await devices.setThreshold(id, 120);
-      await devices.writePendingThreshold(id, {
+      await devices.connectToUnit(id, {
+        connect: async () => undefined,
+        readInfo: async () => simulator.unit,
         writeThreshold: () => devices.setThreshold(id, 180),
       });
     });
@@ -194,10 +196,10 @@ describe('forgetDevice', () => {
     expect(await devices.getRideCounts(id)).toEqual({ rideCount: 1, deletedRideCount: 1 });
   });
 
-  it('is not undone by a later refresh', async () => {
-    const { devices, platform, simulator, id } = await setUpPaired();
+  it('is not undone by a later connection', async () => {
+    const { devices, platform, id } = await setUpPaired();
     await devices.forgetDevice(id);
-    await expect(devices.refreshDevice(simulator.unit)).rejects.toMatchObject({ kind: 'notFound' });
+    await devices.setThreshold(id, 120);
     expect(platform.secrets.entries.size).toBe(0);
   });
 });

@@ -1,4 +1,4 @@
-import { getErrorKind, LeewayError, type ErrorKind } from '../../lib/errors';
+import { getErrorKind, type ErrorKind } from '../../lib/errors';
 import { runUntilAborted } from '../unit/timeouts';
 import type { JoinMethod, UnitInfo } from '../unit/types';
 import type { SyncRun } from './syncRun';
@@ -9,21 +9,6 @@ const JOIN_ERROR_KINDS: ErrorKind[] = [
   'locationPermissionDenied',
   'locationServicesOff',
 ];
-
-/** Connects over Bluetooth and stores what the unit reports. */
-export async function readUnitInfo({ devices, deviceId, link }: SyncRun): Promise<UnitInfo> {
-  const { bleId } = await devices.getDevice(deviceId);
-  await link.connect(bleId);
-  const info = await link.readInfo();
-  if (info.serialNumber !== deviceId) {
-    throw new LeewayError(
-      'wrongUnit',
-      `serialNumber must be ${deviceId}, received ${info.serialNumber}`,
-    );
-  }
-  await devices.refreshDevice(info);
-  return info;
-}
 
 async function chooseJoinMethod(run: SyncRun): Promise<JoinMethod> {
   if (!(await run.platform.wifi.willPromptForLocation())) {
