@@ -1,5 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { AppState, DeviceEventEmitter, Platform, type AppStateStatus } from 'react-native';
 
 import type { ScenarioName } from '../dev/simulator/scenarios';
 import { createTestPlatform, type TestPlatform } from '../test/createTestPlatform';
@@ -24,6 +24,21 @@ async function startStalledSync() {
   const app = await startSync('stalledTransfer');
   await screen.findByText('Copying video 2 of 3');
   return app;
+}
+
+/** Android's back button, or the iOS swipe as react-native-screens reports it. */
+async function triggerSystemBack() {
+  if (Platform.OS === 'android') {
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  } else {
+    fireEvent(
+      screen.UNSAFE_getAllByProps({ preventNativeDismiss: true })[0],
+      'nativeDismissCancelled',
+      {
+        nativeEvent: { dismissCount: 1 },
+      },
+    );
+  }
 }
 
 async function selectColumn(platform: TestPlatform, table: string, column: string) {
@@ -111,6 +126,12 @@ describe('during the transfer', () => {
     await press('Stop sync');
     await screen.findAllByRole('button', { name: RIDE_CARD });
     await waitFor(() => expect(simulator.phone.joinedSsid).toBeNull());
+  });
+
+  it('asks before the system’s back action stops the sync', async () => {
+    await startStalledSync();
+    await triggerSystemBack();
+    expect(await screen.findByText('Stop the sync?')).toBeOnTheScreen();
   });
 });
 

@@ -1,27 +1,22 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Column, ListItem, Pill, Typography, type IconName } from '../../components/ui';
+import { Column, ListItem, Pill, Typography } from '../../components/ui';
+import type { SyncClip, SyncRide } from '../../domain/syncProgress';
 import type { ErrorKind } from '../../lib/errors';
 
 interface FailedItemProps {
-  icon: IconName;
+  item: SyncRide | SyncClip;
   title: string;
   statusLabel: string;
   errorKind: ErrorKind;
-  canRetry: boolean;
 }
 
 /** A ride or clip that was not copied, with the reason. */
-export function FailedItem({
-  icon,
-  title,
-  statusLabel,
-  errorKind,
-  canRetry,
-}: FailedItemProps): ReactElement {
+export function FailedItem({ item, title, statusLabel, errorKind }: FailedItemProps): ReactElement {
   const { t } = useTranslation();
-  const tone = canRetry ? 'danger' : 'warning';
+  const icon = 'clips' in item ? 'bicycle-outline' : 'videocam-off-outline';
+  const tone = item.status === 'failed' ? 'danger' : 'warning';
   return (
     <ListItem icon={icon} tone={tone} title={title}>
       <Column gap="sm" align="flex-start">

@@ -52,13 +52,7 @@ export function SyncClipItem(props: SyncClipItemProps): ReactElement {
   const statusLabel = t(`sync.clipStatus.${status}`);
   if (errorKind !== null) {
     return (
-      <FailedItem
-        icon="videocam-off-outline"
-        title={title}
-        statusLabel={statusLabel}
-        errorKind={errorKind}
-        canRetry={status === 'failed'}
-      />
+      <FailedItem item={props.clip} title={title} statusLabel={statusLabel} errorKind={errorKind} />
     );
   }
   return (

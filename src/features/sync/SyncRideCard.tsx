@@ -22,22 +22,15 @@ function StatusIndicator({ status }: Pick<SyncRide, 'status'>): ReactElement | n
   );
 }
 
-function RideItem({ listedStartedAt, status, errorKind, ride }: SyncRide): ReactElement {
+function RideItem({ item }: { item: SyncRide }): ReactElement {
+  const { listedStartedAt, status, errorKind, ride } = item;
   const { t } = useTranslation();
   const { formatDistance, formatInstant } = useFormatter();
   const statusLabel = t(`sync.rideStatus.${status}`);
   const startedAt = ride ? ride.startedAt : listedStartedAt;
   const title = formatInstant(startedAt, 'weekdayDateTime', ride?.utcOffsetMinutes);
   if (errorKind !== null) {
-    return (
-      <FailedItem
-        icon="bicycle-outline"
-        title={title}
-        statusLabel={statusLabel}
-        errorKind={errorKind}
-        canRetry={status === 'failed'}
-      />
-    );
+    return <FailedItem item={item} title={title} statusLabel={statusLabel} errorKind={errorKind} />;
   }
   return (
     <ListItem
@@ -62,7 +55,7 @@ export function SyncRideCard({
   }
   return (
     <ListGroup>
-      <RideItem {...syncRide} />
+      <RideItem item={syncRide} />
       {syncRide.clips.map((clip) => (
         <SyncClipItem
           key={clip.id}

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LeaveGuard } from '../../components/LeaveGuard';
 import { Button, Typography } from '../../components/ui';
-import { LeaveSyncGuard } from './LeaveSyncGuard';
 import { SyncLayout, type SyncViewProps } from './SyncLayout';
 import { SyncRideList } from './SyncRideList';
 import { TransferHero } from './TransferHero';
@@ -24,7 +24,13 @@ export function TransferView({ session, device }: SyncViewProps): ReactElement {
         header={<TransferHero session={session} />}
         footer={cancelHint}
       />
-      <LeaveSyncGuard />
+      <LeaveGuard
+        isActive
+        title={t('sync.leave.title')}
+        message={t('sync.leave.message')}
+        confirmLabel={t('sync.leave.confirm')}
+        cancelLabel={t('sync.leave.cancel')}
+      />
     </SyncLayout>
   );
 }

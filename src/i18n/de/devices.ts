@@ -7,7 +7,8 @@ export const devices: Translation<typeof english> = {
   pairedCount_other: '{{count}} Geräte gekoppelt',
   empty: {
     title: 'Noch kein Gerät gekoppelt',
-    message: 'Kopple dein Gerät einmal, dann holst du deine Fahrten mit einem Tipp aufs Handy.',
+    message:
+      'Kopple dein Gerät einmal, dann holst du deine Fahrten mit einem Fingertipp aufs Handy.',
   },
   pairUnit: 'Gerät koppeln',
   moreSources: 'Weitere Quellen',

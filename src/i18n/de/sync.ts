@@ -5,7 +5,7 @@ export const sync: Translation<typeof english> = {
   title: 'Sync',
   connecting: {
     title: 'Leeway verbindet sich\u00a0…',
-    hint: 'Lass das Gerät eingeschaltet und nah an deinem Handy.',
+    hint: 'Lass das Gerät eingeschaltet und in der Nähe. Wenn dein Handy fragt, erlaube Bluetooth.',
   },
   joining: {
     title: 'Leeway wechselt ins WLAN\u00a0…',
@@ -42,7 +42,7 @@ export const sync: Translation<typeof english> = {
     clips: 'Neue Videos',
   },
   speed: '{{size}}/s',
-  cancelHint: 'Du kannst abbrechen. Der nächste Sync macht hier weiter.',
+  cancelHint: 'Lass Leeway geöffnet. Wenn du abbrichst, macht der nächste Sync hier weiter.',
   rideStatus: {
     waiting: 'Wartet',
     importing: 'Wird importiert\u00a0…',

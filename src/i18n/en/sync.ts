@@ -2,7 +2,7 @@ export const sync = {
   title: 'Sync',
   connecting: {
     title: 'Connecting to your unit…',
-    hint: 'Keep it switched on and close to your phone.',
+    hint: 'Keep it switched on and close by. If your phone asks, allow Bluetooth.',
   },
   joining: {
     title: 'Joining the unit’s Wi-Fi…',
@@ -39,7 +39,7 @@ export const sync = {
     clips: 'New videos',
   },
   speed: '{{size}}/s',
-  cancelHint: 'You can cancel. The next sync continues from here.',
+  cancelHint: 'Keep Leeway open. If you cancel, the next sync continues from here.',
   rideStatus: {
     waiting: 'Waiting',
     importing: 'Importing…',
