@@ -62,7 +62,7 @@ export function buildHazardSegments({
     return [];
   }
   const fallTimes = events.flatMap(({ type, at }) => (type === 'fall' && at !== null ? [at] : []));
-  const protectedTileIds = findProtectedTileIds(cleanedRoute, fallTimes);
+  const protectedTileIds = findProtectedTileIds(route, cleanedRoute, fallTimes);
 
   const segmentsByKey = new Map<string, Segment>();
   for (const event of events) {

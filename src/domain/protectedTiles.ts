@@ -1,5 +1,5 @@
 import { projectToGrid, unprojectFromGrid, type GridPoint } from '../../protocol/grid';
-import { measureSeparationM } from './distance';
+import { hasPosition, measureSeparationM } from './distance';
 import {
   calculatePlaneBounds,
   projectToPlane,
@@ -7,7 +7,7 @@ import {
   type PlaneBounds,
 } from './mercator';
 import { findStops, MIN_STOP_DURATION_MS, STOP_RADIUS_M, type Stop } from './stops';
-import type { RoutePoint } from './types';
+import type { Position, RoutePoint } from './types';
 
 const TILE_SIZE_M = 1000;
 /** 300 m, plus 1 m for the approximation in `measureTileDistanceM`. */
@@ -80,12 +80,16 @@ function findNearbyTileIds(box: GridBox): string[] {
     .map(getTileId);
 }
 
+/** A step in which the clock was set back has an unknown duration, so it counts as a gap. */
+function isRecordingGap(from: RoutePoint | undefined, to: RoutePoint | undefined): boolean {
+  return !from || !to || to.t < from.t || to.t - from.t >= MIN_STOP_DURATION_MS;
+}
+
 /** The first and last point, and the points on both sides of each recording gap. */
 function findRecordingEnds(route: readonly RoutePoint[]): RoutePoint[] {
-  const isGap = (point: RoutePoint, neighbor: RoutePoint | undefined): boolean =>
-    neighbor === undefined || Math.abs(neighbor.t - point.t) >= MIN_STOP_DURATION_MS;
   return route.filter(
-    (point, index) => isGap(point, route[index - 1]) || isGap(point, route[index + 1]),
+    (point, index) =>
+      isRecordingGap(route[index - 1], point) || isRecordingGap(point, route[index + 1]),
   );
 }
 
@@ -110,19 +114,50 @@ function isMidRideStopAfterFall(
   );
 }
 
+/** Each group is one end of the recording, or the points of one protected stop. */
+function findProtectedPointGroups(
+  route: readonly RoutePoint[],
+  isStopProtected: (stop: Stop) => boolean,
+): RoutePoint[][] {
+  return [
+    ...findRecordingEnds(route).map((point) => [point]),
+    ...findStops(route)
+      .filter(isStopProtected)
+      .map(({ startIndex, endIndex }) => route.slice(startIndex, endIndex + 1)),
+  ];
+}
+
+/**
+ * What `cleanRoute` drops can be real, such as the way from home to a train. So the ends of the
+ * recorded route are protected as well, and so are its stops at dropped points.
+ */
+function findDroppedPointGroups(
+  route: readonly RoutePoint[],
+  cleanedRoute: readonly RoutePoint[],
+): RoutePoint[][] {
+  const recordedRoute = route.filter(hasPosition);
+  if (recordedRoute.length === cleanedRoute.length) {
+    return [];
+  }
+  const keptPoints = new Set<Position>(cleanedRoute);
+  return findProtectedPointGroups(recordedRoute, ({ position }) => !keptPoints.has(position));
+}
+
 /**
  * The 1 km tiles that come within 300 m of the start, the end, a stop or a recording gap. Whole
  * tiles are hidden, because the centre of a hidden circle can be located from its edge.
  */
 export function findProtectedTileIds(
+  route: readonly RoutePoint[],
   cleanedRoute: readonly RoutePoint[],
   fallTimes: readonly number[],
 ): Set<string> {
   const protectedPointGroups = [
-    ...findRecordingEnds(cleanedRoute).map((point) => [point]),
-    ...findStops(cleanedRoute)
-      .filter((stop) => !isMidRideStopAfterFall(stop, cleanedRoute, fallTimes))
-      .map(({ startIndex, endIndex }) => cleanedRoute.slice(startIndex, endIndex + 1)),
+    ...findProtectedPointGroups(
+      cleanedRoute,
+      (stop) => !isMidRideStopAfterFall(stop, cleanedRoute, fallTimes),
+    ),
+    ...findDroppedPointGroups(route, cleanedRoute),
   ];
   const protectedBoxes = protectedPointGroups
     .flatMap((points) => calculatePlaneBounds(points.map(projectToPlane)) ?? [])

@@ -67,6 +67,15 @@ function appendWindow(stops: Stop[], window: Stop): void {
   }
 }
 
+/** Unlike `t`, the elapsed time does not decrease where the recorder's clock was corrected. */
+function calculateElapsedTimesMs(route: readonly RoutePoint[]): number[] {
+  let elapsedMs = 0;
+  return route.map((point, index) => {
+    elapsedMs += Math.max(0, point.t - (route[index - 1] ?? point).t);
+    return elapsedMs;
+  });
+}
+
 /**
  * Finds, in linear time, where the route stays within `STOP_RADIUS_M` of some position for
  * `MIN_STOP_DURATION_MS`. It tests the square around that circle, so it misses no stop.
@@ -76,14 +85,10 @@ export function findStops(route: readonly RoutePoint[]): Stop[] {
   const latitudes = createSlidingRange();
   const longitudes = createSlidingRange();
   const maxLatitudeRange = (2 * STOP_RADIUS_M) / METERS_PER_DEGREE;
-  // Unlike `t`, the elapsed time does not decrease where the recorder's clock was corrected.
-  const elapsedTimesMs: number[] = [];
-  let elapsedMs = 0;
+  const elapsedTimesMs = calculateElapsedTimesMs(route);
   let startIndex = 0;
 
   route.forEach((point, endIndex) => {
-    elapsedMs += Math.max(0, point.t - (route[endIndex - 1] ?? point).t);
-    elapsedTimesMs.push(elapsedMs);
     latitudes.append(endIndex, point.lat);
     longitudes.append(endIndex, point.lon);
 
@@ -94,7 +99,10 @@ export function findStops(route: readonly RoutePoint[]): Stop[] {
     ) {
       startIndex += 1;
     }
-    if (elapsedMs - (elapsedTimesMs[startIndex] ?? elapsedMs) >= MIN_STOP_DURATION_MS) {
+    // The steps into and out of the window count, since the rider may have stood without a fix.
+    const arrivalMs = elapsedTimesMs[startIndex - 1] ?? 0;
+    const departureMs = elapsedTimesMs[Math.min(endIndex + 1, route.length - 1)] ?? 0;
+    if (departureMs - arrivalMs >= MIN_STOP_DURATION_MS) {
       const position = route[Math.floor((startIndex + endIndex) / 2)] ?? point;
       appendWindow(stops, { startIndex, endIndex, position });
     }

@@ -137,6 +137,57 @@ describe('the start and the end', () => {
   });
 });
 
+describe('points that `cleanRoute` drops', () => {
+  // The dropped points lie where the ride has its only event.
+  const { route, events } = buildLongRide({ distanceM: MIDDLE_M });
+  const standAt = (startedAt, durationS) =>
+    Array.from({ length: durationS }, (_, index) => ({
+      ...buildRoutePoint(MIDDLE_M),
+      t: startedAt + index * 1000,
+    }));
+
+  it('protect the start when a train took the rider away from it', () => {
+    expect(countEvents({ route: [...standAt(RIDE_START - 170_000, 20), ...route], events })).toBe(
+      0,
+    );
+  });
+
+  it('protect the end when a train took the rider to it', () => {
+    const arrivedAt = route.at(-1).t + 150_000;
+    expect(countEvents({ route: [...route, ...standAt(arrivedAt, 20)], events })).toBe(0);
+  });
+
+  it('protect the end when the clock had stopped before it', () => {
+    const { t } = route.at(-1);
+    const wayBack = route.filter((point) => point.lat >= events[0].lat).reverse();
+    const frozenPoints = wayBack.map((point) => ({ ...point, t }));
+    expect(countEvents({ route: [...route, ...frozenPoints], events })).toBe(0);
+  });
+
+  it('protect a stop between two train journeys', () => {
+    const left = buildRoutePoint(1000);
+    const before = route.filter(({ t }) => t <= left.t);
+    const after = route.slice(before.length).map((point) => ({ ...point, t: point.t + 540_000 }));
+    const stop = standAt(left.t + 120_000, 300);
+    const laterEvents = events.map((event) => ({ ...event, at: event.at + 540_000 }));
+    expect(countEvents({ route: [...before, ...stop, ...after], events: laterEvents })).toBe(0);
+  });
+
+  it('hide nothing when they are a GPS spike', () => {
+    const spike = { ...buildRoutePoint(MIDDLE_M), t: route[40].t + 1000 };
+    expect(countEvents({ route: route.toSpliced(41, 0, spike), events })).toBe(1);
+  });
+
+  it.each([
+    ['a pole', { lat: 90, lon: 0 }],
+    ['the antipode of the grid’s centre', { lat: -52, lon: -170 }],
+  ])('hide nothing when they lie at %s', (_name, position) => {
+    expect(countEvents({ route: [{ ...position, t: RIDE_START - 1000 }, ...route], events })).toBe(
+      1,
+    );
+  });
+});
+
 describe('a ride', () => {
   it('shares nothing when it is short', () => {
     expect(countEvents(buildUnitRide({ lengthM: 1500, events: [{}] }))).toBe(0);
@@ -177,6 +228,26 @@ describe('a pause', () => {
     const { route, events } = buildLongRide({ distanceM: 3400 }, { distanceM: 6900 });
     const isInGap = ({ t }) => t > buildRoutePoint(3800).t && t < buildRoutePoint(6600).t;
     expect(countEvents({ route: route.filter((point) => !isInGap(point)), events })).toBe(0);
+  });
+
+  it('is protected when the fix is lost during it and returns on the road', () => {
+    const ride = insertPause(buildLongRide(nearbyOvertake), { durationS: 240 });
+    const lostAt = buildRoutePoint(MIDDLE_M).t + 100_000;
+    const route = ride.route.filter(({ t }) => t <= lostAt || t >= lostAt + 170_000);
+    expect(countEvents({ ...ride, route })).toBe(0);
+  });
+
+  it('is protected when the fix is lost on the road and returns during it', () => {
+    const ride = insertPause(buildLongRide(nearbyOvertake), { durationS: 240 });
+    const lostAt = buildRoutePoint(MIDDLE_M - 150).t;
+    const route = ride.route.filter(({ t }) => t <= lostAt || t >= lostAt + 170_000);
+    expect(countEvents({ ...ride, route })).toBe(0);
+  });
+
+  it('is protected when the clock is set back during it, which hides its duration', () => {
+    const ride = insertPause(buildLongRide(nearbyOvertake), { durationS: -60, isRecorded: false });
+    const route = [...ride.route].sort((left, right) => left.lat - right.lat);
+    expect(countEvents({ ...ride, route })).toBe(0);
   });
 
   it('that begins with a fall hides nothing', () => {
