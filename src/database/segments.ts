@@ -45,10 +45,13 @@ export async function replaceRideSegments(
 }
 
 /**
- * Requests the upload of the segments that were queued at or before `queuedUntil`, except those
+ * Requests the upload of all segments, or of those queued at or before `queuedUntil`, except those
  * of deferred cells. Returns the number of newly requested rows.
  */
-export function requestSegments(database: SqlExecutor, queuedUntil: number): Promise<number> {
+export function requestSegments(
+  database: SqlExecutor,
+  queuedUntil = Number.MAX_SAFE_INTEGER,
+): Promise<number> {
   return database.run(
     `UPDATE segments SET is_requested = 1
      WHERE ${IS_UNBATCHED} AND NOT is_requested AND queued_at <= ? AND NOT ${IS_CELL_DEFERRED}`,
@@ -61,15 +64,10 @@ export async function requeueFailedSegments(database: SqlExecutor): Promise<void
   await database.run(`UPDATE segments SET status = 'queued' WHERE status = 'failed'`);
 }
 
-/** The number of unsent segments of one ride, or of all rides. */
-export async function countPendingSegments(
-  database: SqlExecutor,
-  rideId?: string,
-): Promise<number> {
-  const select = `SELECT ${COUNT_SEGMENTS} AS segmentCount FROM segments WHERE ${IS_PENDING}`;
-  const row = await (rideId === undefined
-    ? database.selectOne<{ segmentCount: number }>(select)
-    : database.selectOne<{ segmentCount: number }>(`${select} AND ride_id = ?`, [rideId]));
+export async function countPendingSegments(database: SqlExecutor): Promise<number> {
+  const row = await database.selectOne<{ segmentCount: number }>(
+    `SELECT ${COUNT_SEGMENTS} AS segmentCount FROM segments WHERE ${IS_PENDING}`,
+  );
   return row?.segmentCount ?? 0;
 }
 

@@ -1,3 +1,4 @@
+import { WEEK_MS } from '../domain/instant';
 import type { SqlExecutor } from './database';
 
 /** Records the cells of a batch as sent. Any attempt can be the one that arrives. */
@@ -13,7 +14,7 @@ export async function upsertSentCells(
   );
 }
 
-/** Returns the number of deleted cells. */
-export function deleteSentCells(database: SqlExecutor, sentUntil: number): Promise<number> {
-  return database.run('DELETE FROM sent_cells WHERE sent_at <= ?', [sentUntil]);
+/** Returns the number of deleted cells. `sent_at` lies after `now` if the clock was ahead. */
+export function deleteExpiredSentCells(database: SqlExecutor, now: number): Promise<number> {
+  return database.run('DELETE FROM sent_cells WHERE abs(? - sent_at) >= ?', [now, WEEK_MS]);
 }

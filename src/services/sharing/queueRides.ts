@@ -33,9 +33,10 @@ export function createRideQueuer({ database, platform, settings }: ServiceContex
   function queueRide(rideId: string): Promise<void> {
     return database.runTransaction(async (transaction) => {
       const isSharingOn = settings.store.getState().consent.shareStats;
-      if (isSharingOn && (await markRideQueued(transaction, rideId))) {
+      const now = platform.clock.now();
+      if (isSharingOn && (await markRideQueued(transaction, rideId, now))) {
         const segments = await buildRideSegments(transaction, rideId);
-        await replaceRideSegments(transaction, rideId, segments, platform.clock.now());
+        await replaceRideSegments(transaction, rideId, segments, now);
       }
     });
   }
@@ -43,7 +44,7 @@ export function createRideQueuer({ database, platform, settings }: ServiceContex
   return {
     queueRide,
     async queueAllRides(signal, onProgress) {
-      const rideIds = await selectRideIdsToQueue(database);
+      const rideIds = await selectRideIdsToQueue(database, platform.clock.now());
       const yieldToEventLoop = createEventLoopYielder();
       for (const [index, rideId] of rideIds.entries()) {
         throwIfAborted(signal);

@@ -43,7 +43,7 @@ export interface SharingService {
 }
 
 export function createSharingService(context: ServiceContext): SharingService {
-  const { database, platform, settings, changes } = context;
+  const { database, settings, changes } = context;
   const rideQueuer = createRideQueuer(context);
   const activity = createStore<SharingActivity>(() => ({
     queuingPercent: null,
@@ -143,7 +143,7 @@ export function createSharingService(context: ServiceContext): SharingService {
     async uploadNow() {
       await queueTask.run();
       await expireSentCells(context);
-      await requestSegments(database, platform.clock.now());
+      await requestSegments(database);
       return retryUpload();
     },
     retryUpload,

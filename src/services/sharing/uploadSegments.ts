@@ -8,7 +8,7 @@ import {
   type Batch,
 } from '../../database/batches';
 import { requestSegments } from '../../database/segments';
-import { deleteSentCells, upsertSentCells } from '../../database/sentCells';
+import { deleteExpiredSentCells, upsertSentCells } from '../../database/sentCells';
 import {
   selectLastAutomaticUploadAt,
   updateLastAutomaticUploadAt,
@@ -29,7 +29,7 @@ export async function expireSentCells({
   platform,
   changes,
 }: ServiceContext): Promise<void> {
-  if ((await deleteSentCells(database, platform.clock.now() - WEEK_MS)) > 0) {
+  if ((await deleteExpiredSentCells(database, platform.clock.now())) > 0) {
     changes.notify('sharing');
   }
 }
@@ -39,7 +39,8 @@ function requestAutomaticUpload({ database, platform }: ServiceContext): Promise
   const now = platform.clock.now();
   return database.runTransaction(async (transaction) => {
     const lastUploadAt = await selectLastAutomaticUploadAt(transaction);
-    const isDue = lastUploadAt === null || now - lastUploadAt >= WEEK_MS;
+    // `lastUploadAt` lies after `now` if the clock was ahead.
+    const isDue = lastUploadAt === null || Math.abs(now - lastUploadAt) >= WEEK_MS;
     if (isDue && (await requestSegments(transaction, now - WEEK_MS)) > 0) {
       await updateLastAutomaticUploadAt(transaction, now);
     }

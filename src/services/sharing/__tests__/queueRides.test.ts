@@ -6,7 +6,6 @@ import {
   relaunch,
 } from '../../../../test/sharingFixtures';
 import { updateEventExclusion } from '../../../database/events';
-import { countPendingSegments } from '../../../database/segments';
 import { allowImportOfDeletedRides } from '../../../database/tombstones';
 import { HOUR_MS, WEEK_MS } from '../../../domain/instant';
 
@@ -102,6 +101,14 @@ describe('a new ride', () => {
     await advanceTime();
     await (await relaunch(fixture)).sharing.uploadNow();
     expect(fixture.backend.segments).toMatchObject([{ overtakeCount: 1 }]);
+  });
+
+  it('is queued later when the phone’s clock is behind it', async () => {
+    const fixture = await createSharingFixture({ shareStats: true });
+    jest.setSystemTime(RIDE_START - 2 * HOUR_MS);
+    await seedRide(fixture, RIDE);
+    await advanceTime(4 * HOUR_MS);
+    expect(await getPendingCount(fixture)).toBe(2);
   });
 
   it.each([
@@ -216,7 +223,7 @@ describe('deletion', () => {
     const rideId = await seedRide(fixture, RIDE);
     await seedRide(fixture, { id: 'other', events: [{ distanceM: 3500 }] });
     await advanceTime();
-    expect(await countPendingSegments(fixture.database, rideId)).toBe(2);
+    expect(await getPendingCount(fixture)).toBe(3);
     await fixture.deletion.deleteRide(rideId);
     expect(await getPendingCount(fixture)).toBe(1);
   });

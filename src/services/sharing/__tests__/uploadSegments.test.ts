@@ -225,6 +225,16 @@ describe('a 4xx', () => {
   });
 });
 
+describe('a rate limit', () => {
+  it('loses no segment when it refuses two batches', async () => {
+    const fixture = await createFixtureWithRide();
+    await failUpload(fixture, 429);
+    await addRide(fixture, 'later', IN_OTHER_CELL);
+    await failUpload(fixture, 429);
+    expect(await fixture.sharing.retryUpload()).toBe(2);
+  });
+});
+
 describe('the automatic upload', () => {
   it('sends a segment once it has waited 7 days', async () => {
     const { backend } = await createFixtureWithRide();
@@ -295,6 +305,37 @@ describe('a sent cell', () => {
     await changeConsent(fixture, { shareStats: false });
     const { database } = await relaunch(fixture, WEEK_MS);
     expect(await database.selectAll('SELECT * FROM sent_cells')).toEqual([]);
+  });
+});
+
+describe('a clock that was a year ahead', () => {
+  const YEAR_MS = 365 * DAY_MS;
+
+  async function runWithClockAhead(work) {
+    jest.setSystemTime(Date.now() + YEAR_MS);
+    await work();
+    jest.setSystemTime(Date.now() - YEAR_MS);
+  }
+
+  it('keeps no segment from "Upload now"', async () => {
+    const fixture = await createSharingFixture({ shareStats: true });
+    await runWithClockAhead(() => addRide(fixture, 'first', IN_CELL));
+    expect(await fixture.sharing.uploadNow()).toBe(1);
+  });
+
+  it('does not defer a sent cell for that year', async () => {
+    const fixture = await createFixtureWithRide();
+    await runWithClockAhead(fixture.sharing.uploadNow);
+    await addRide(fixture, 'later', IN_CELL);
+    expect(await fixture.sharing.uploadNow()).toBe(1);
+  });
+
+  it('does not suspend the automatic upload', async () => {
+    const fixture = await createFixtureWithRide();
+    await runWithClockAhead(() => advanceTime(HOUR_MS));
+    await addRide(fixture, 'later', IN_OTHER_CELL);
+    await relaunch(fixture, WEEK_MS);
+    expect(fixture.backend.calls).toHaveLength(2);
   });
 });
 
