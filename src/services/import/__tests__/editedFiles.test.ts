@@ -88,6 +88,20 @@ describe('a cut-off last line', () => {
   });
 });
 
+describe('a complete last line without a line ending', () => {
+  const FORMAT_1_WITH_EMPTY_FLAGS = `Date;Time;Latitude;Longitude;Left;Confirmed;insidePrivacyArea
+03.05.2020;10:00:00;48.70000;9.10000;255;;
+03.05.2020;10:00:01;48.70005;9.10000;85;1;`;
+
+  it.each([
+    ['format 2', buildCsv([{}, { Left: 85, Confirmed: 1 }]).trimEnd()],
+    ['format 1', FORMAT_1.trimEnd()],
+    ['a file that leaves its flags empty', FORMAT_1_WITH_EMPTY_FLAGS],
+  ])('is read in %s', (_description, text) => {
+    expect(parseCsv(text)).toMatchObject({ events: [{ gapCm: 85 }], hasCutOffLine: false });
+  });
+});
+
 describe('a mutated file', () => {
   const { t } = createI18n('en');
   const insertion = fc.oneof(

@@ -21,6 +21,11 @@ export function* parseBody(text: string, header: Header): Generator<number, Body
   const parseSample = createSampleParser(header);
   const samples: Sample[] = [];
   let previousMillis = 0;
+  let canFlagsBeEmpty = false;
+
+  function endsBeforeFlags({ fields }: CsvRow): boolean {
+    return !hasValue(fields[lastFlagIndex] ?? '') && !fields.slice(lastFlagIndex).some(hasValue);
+  }
 
   function addSample(row: CsvRow): void {
     if (row.fields.length < minFieldCount) {
@@ -31,12 +36,16 @@ export function* parseBody(text: string, header: Header): Generator<number, Body
       throw createRowError('fileRowsOutOfOrder', row);
     }
     previousMillis = sample.millis ?? previousMillis;
+    canFlagsBeEmpty ||= endsBeforeFlags(row);
     samples.push(sample);
   }
 
-  /** Without its flags, a row could pass off a private position or an invalid reading as good. */
-  function isCutOff({ fields }: CsvRow): boolean {
-    return fields.length < minFieldCount || !fields.slice(lastFlagIndex).some(hasValue);
+  /**
+   * A row that lost its flags would import a private position or an invalid reading. Empty flags
+   * indicate that loss only when every earlier row has its flags.
+   */
+  function isCutOff(row: CsvRow): boolean {
+    return row.fields.length < minFieldCount || (endsBeforeFlags(row) && !canFlagsBeEmpty);
   }
 
   const body = text.slice(header.bodyOffset);
