@@ -1,18 +1,31 @@
 import type { RouteLine, RoutePoint } from '../domain/types';
 import type { SqlExecutor } from './database';
 
-/** Routes are most of the database, and tuples take a third less space than objects. */
-type StoredPoint = [lat: number, lon: number, t: number];
+// Routes are most of the database, so they are stored as tuples with time differences.
+type StoredPoint = [lat: number, lon: number, elapsedMs: number];
+
+interface StoredLine {
+  isGap: boolean;
+  points: [lat: number, lon: number][];
+}
 
 export async function insertRoute(
   database: SqlExecutor,
   rideId: string,
   { lines, points }: { lines: readonly RouteLine[]; points: readonly RoutePoint[] },
 ): Promise<void> {
-  const storedPoints = points.map(({ lat, lon, t }): StoredPoint => [lat, lon, t]);
+  const storedLines = lines.map((line): StoredLine => ({
+    ...line,
+    points: line.points.map(({ lat, lon }) => [lat, lon]),
+  }));
+  const storedPoints = points.map(({ lat, lon, t }, index): StoredPoint => [
+    lat,
+    lon,
+    t - (points[index - 1]?.t ?? 0),
+  ]);
   await database.run('INSERT INTO routes (ride_id, drawn_lines, points) VALUES (?, ?, ?)', [
     rideId,
-    JSON.stringify(lines),
+    JSON.stringify(storedLines),
     JSON.stringify(storedPoints),
   ]);
 }
@@ -24,7 +37,11 @@ export async function getRoutePoints(database: SqlExecutor, rideId: string): Pro
     [rideId],
   );
   const storedPoints: StoredPoint[] = row ? JSON.parse(row.points) : [];
-  return storedPoints.map((point) => ({ lat: point[0], lon: point[1], t: point[2] }));
+  let t = 0;
+  return storedPoints.map((point) => {
+    t += point[2];
+    return { lat: point[0], lon: point[1], t };
+  });
 }
 
 /** The cleaned and simplified route. Empty when the ride does not exist. */
@@ -33,5 +50,9 @@ export async function getRouteLines(database: SqlExecutor, rideId: string): Prom
     'SELECT drawn_lines AS lines FROM routes WHERE ride_id = ?',
     [rideId],
   );
-  return row ? JSON.parse(row.lines) : [];
+  const storedLines: StoredLine[] = row ? JSON.parse(row.lines) : [];
+  return storedLines.map((line) => ({
+    ...line,
+    points: line.points.map((point) => ({ lat: point[0], lon: point[1] })),
+  }));
 }
