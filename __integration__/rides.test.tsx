@@ -27,6 +27,14 @@ function launchWithRides(...rides: RideOptions[]) {
 
 const findButton = (name) => screen.findByRole('button', { name });
 
+async function deleteRide(name) {
+  await press(name);
+  await press('Ride options');
+  await press('Delete ride');
+  await findButton('Cancel');
+  await press('Delete ride');
+}
+
 describe('Rides', () => {
   it('starts empty (acceptance check 1)', async () => {
     await launchWithRides();
@@ -34,8 +42,14 @@ describe('Rides', () => {
     expect(screen.queryByRole('button', { name: /close overtake/ })).toBeNull();
   });
 
-  it('leads from Sync to Pairing while no unit is paired', async () => {
+  it('offers pairing in place of Sync while there is neither a ride nor a unit', async () => {
     await launchWithRides();
+    expect(await findButton('Pair a unit')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Sync' })).toBeNull();
+  });
+
+  it('leads from Sync to Pairing while no unit is paired', async () => {
+    await launchWithRides({});
     await press('Sync');
     expect(await findButton('Search for units')).toBeOnTheScreen();
   });
@@ -87,6 +101,15 @@ describe('Rides', () => {
     await press('Clear filter');
     expect(await findButton(FRIDAY_RIDE)).toBeOnTheScreen();
   });
+
+  it('resets the filter when the last ride is deleted', async () => {
+    await launchWithRides({ events: [{ gapCm: 120 }] });
+    await press('Filter');
+    await press(/^Has incidents/, 'switch');
+    await press('Show rides');
+    await deleteRide(FRIDAY_RIDE);
+    expect(await screen.findByText('No rides yet — sync your unit.')).toBeOnTheScreen();
+  });
 });
 
 describe('Ride detail', () => {
@@ -131,11 +154,7 @@ describe('Ride detail', () => {
 
   it('returns to a list without the ride after a confirmed deletion', async () => {
     await launchWithRides({}, THURSDAY);
-    await press(FRIDAY_RIDE);
-    await press('Ride options');
-    await press('Delete ride');
-    await screen.findByRole('button', { name: 'Cancel' });
-    await press('Delete ride');
+    await deleteRide(FRIDAY_RIDE);
     await findButton(THURSDAY_RIDE);
     await waitFor(() => expect(screen.queryByRole('button', { name: FRIDAY_RIDE })).toBeNull());
   });

@@ -1,9 +1,4 @@
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
@@ -52,9 +47,4 @@ export function useCancelRideExport(): () => void {
 
 export function useRideExportProgress(): RideExportProgress {
   return useStore(useServices().rideExport.progress);
-}
-
-export function useExportableRideCount(): UseQueryResult<number> {
-  const { rideExport } = useServices();
-  return useQuery({ queryKey: ['rides', 'exportableCount'], queryFn: rideExport.countRides });
 }

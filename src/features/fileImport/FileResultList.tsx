@@ -19,7 +19,7 @@ export function FileResultList({ store, onOpenRide }: FileResultListProps): Reac
   const entries = useStore(store, (state) => state.entries);
   const isImporting = useStore(store, (state) => state.isImporting);
   const listRef = useRef<FlashListRef<FileImportEntry>>(null);
-  const hasFooter = true;
+  const hasBottomBar = true;
 
   // The rider may have scrolled away from the progress before choosing more files.
   useEffect(() => {
@@ -39,7 +39,7 @@ export function FileResultList({ store, onOpenRide }: FileResultListProps): Reac
         </View>
       )}
       ListHeaderComponent={<ImportHero store={store} />}
-      contentContainerStyle={useContentPadding(hasFooter)}
+      contentContainerStyle={useContentPadding(hasBottomBar)}
     />
   );
 }

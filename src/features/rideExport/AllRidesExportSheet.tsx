@@ -2,7 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, ListGroup, ListItem, Notice } from '../../components/ui';
-import { useExportableRideCount, useExportAllRides } from '../../hooks/useRideExport';
+import { useExportAllRides } from '../../hooks/useRideExport';
+import { useRideCount } from '../../hooks/useRides';
 import { ExportActions } from './ExportActions';
 import { ExportProgress } from './ExportProgress';
 import { ExportSheet } from './ExportSheet';
@@ -15,7 +16,7 @@ interface AllRidesExportSheetProps {
 export function AllRidesExportSheet({ isOpen, onClose }: AllRidesExportSheetProps): ReactElement {
   const { t } = useTranslation();
   const mutation = useExportAllRides(onClose);
-  const hasNoRides = useExportableRideCount().data === 0;
+  const hasNoRides = useRideCount().data === 0;
 
   return (
     <ExportSheet

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
 import { Button, Column, MessageView } from '../../components/ui';
-import { useDevices } from '../../hooks/useDevices';
 import { colors, sizes } from '../../theme';
 
 const STREETS = 'M0 34H200M0 78H200M46 0V116M104 0V116M156 0V116';
@@ -44,11 +43,10 @@ function RouteIllustration(): ReactElement {
   );
 }
 
-/** The filled button of this screen is Sync, in the hero above. */
-export function NoRidesView(): ReactElement {
+/** Once a unit is paired, the filled button of this screen is Sync, in the hero above. */
+export function NoRidesView({ hasNoUnit }: { hasNoUnit: boolean }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasNoUnit = useDevices().data?.length === 0;
   return (
     <MessageView
       illustration={<RouteIllustration />}
@@ -59,7 +57,6 @@ export function NoRidesView(): ReactElement {
         <Button
           label={t('rides.empty.pair')}
           icon="bluetooth"
-          variant="secondary"
           onPress={() => navigation.navigate('Pairing')}
         />
       )}

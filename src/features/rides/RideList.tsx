@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useRef, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -9,7 +9,8 @@ import { Button, MessageView, SkeletonCards, SymbolIllustration } from '../../co
 import { isFilterActive, NO_RIDE_FILTER } from '../../domain/rideFilter';
 import type { SummarizedRide } from '../../domain/rideSummary';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useRideFilter, useRideList, useWeeklyTotals } from '../../hooks/useRides';
+import { useDevices } from '../../hooks/useDevices';
+import { useRideCount, useRideFilter, useRideList, useWeeklyTotals } from '../../hooks/useRides';
 import { spacing } from '../../theme';
 import { NoRidesView } from './NoRidesView';
 import { RideCard } from './RideCard';
@@ -43,6 +44,15 @@ export function RideList(): ReactElement {
   useScrollToTop(listRef);
   const hasNoMatch = !error && query.data?.length === 0;
   const hasNoRides = hasNoMatch && !isFilterActive(filter);
+  const hasNoUnit = useDevices().data?.length === 0;
+  const rideCount = useRideCount().data;
+
+  // A filter that outlived the last ride would hide the empty state, and then the next sync's rides.
+  useEffect(() => {
+    if (rideCount === 0) {
+      setFilter(NO_RIDE_FILTER);
+    }
+  }, [rideCount, setFilter]);
 
   function reload(): void {
     void query.refetch();
@@ -70,7 +80,11 @@ export function RideList(): ReactElement {
       maintainVisibleContentPosition={{ disabled: true }}
       ListHeaderComponent={
         <>
-          <RidesHero weeks={weeksQuery.data} hasChart={!hasNoRides && !error} />
+          <RidesHero
+            weeks={weeksQuery.data}
+            hasChart={!hasNoRides && !error}
+            hasSyncButton={!(hasNoRides && hasNoUnit)}
+          />
           {!hasNoRides && <RideListToolbar />}
         </>
       }
@@ -79,7 +93,7 @@ export function RideList(): ReactElement {
           {error && <ErrorPanel error={error} onRetry={reload} />}
           {!error && query.isPending && <SkeletonCards />}
           {!error && query.hasNextPage && <SkeletonCards count={1} />}
-          {hasNoRides && <NoRidesView />}
+          {hasNoRides && <NoRidesView hasNoUnit={hasNoUnit} />}
           {hasNoMatch && !hasNoRides && <NoMatchView onClear={() => setFilter(NO_RIDE_FILTER)} />}
         </View>
       }

@@ -35,9 +35,10 @@ interface RidesHeroProps {
   weeks: WeekTotals[] | undefined;
   /** False leaves room for an empty or error state. */
   hasChart: boolean;
+  hasSyncButton: boolean;
 }
 
-export function RidesHero({ weeks, hasChart }: RidesHeroProps): ReactElement {
+export function RidesHero({ weeks, hasChart, hasSyncButton }: RidesHeroProps): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormatter();
   const [selectedIndex, setSelectedIndex] = useState(CURRENT_WEEK_INDEX);
@@ -62,7 +63,7 @@ export function RidesHero({ weeks, hasChart }: RidesHeroProps): ReactElement {
             </Typography>
           </Typography>
         </Column>
-        <SyncButton />
+        {hasSyncButton && <SyncButton />}
       </Row>
       {hasChart && !weeks && (
         <View style={styles.skeleton}>

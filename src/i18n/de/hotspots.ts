@@ -23,7 +23,7 @@ export const hotspots: Translation<typeof english> = {
   closeCount_other: '{{count}}× zu eng überholt',
   distribution: {
     share_one: '{{close}} von {{total}} Mal zu eng überholt',
-    share_other: '{{close}} von {{total}} Malen zu eng überholt',
+    share_other: '{{close}} von {{total}} Mal zu eng überholt',
     limit: 'Grenzwert {{threshold}}',
     chartLabel: 'Verteilung der Abstände, dein Grenzwert liegt bei {{threshold}}. {{bins}}',
     binLabel: 'Ab {{gap}}: {{count}}',

@@ -24,8 +24,8 @@ export const rideFiles: Translation<typeof english> = {
     started_other: '{{count}} Dateien werden importiert',
     refusedCount_one: '{{count}} Datei abgelehnt',
     refusedCount_other: '{{count}} Dateien abgelehnt',
-    overtakeCount_one: '{{count}} Überholvorgang',
-    overtakeCount_other: '{{count}} Überholvorgänge',
+    overtakeCount_one: '{{count}}× überholt',
+    overtakeCount_other: '{{count}}× überholt',
     totals: { imported: 'Importiert', duplicate: 'Schon da', refused: 'Abgelehnt' },
     statuses: {
       waiting: 'Wartet',

@@ -63,7 +63,7 @@ export const rides = {
   events: {
     title: 'Events',
     none: 'No overtakes or falls',
-    noneMessage: 'Nothing was recorded on this ride.',
+    noneMessage: 'None were detected on this ride.',
     closestOvertake: 'Closest overtake',
     closest: 'Closest',
     incidentsOnly: 'Incidents only',

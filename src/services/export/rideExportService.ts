@@ -1,4 +1,3 @@
-import { countRides } from '../../database/rides';
 import { getErrorKind } from '../../lib/errors';
 import { createSerialQueue } from '../../lib/serialQueue';
 import { createTaskGroup } from '../../lib/taskGroup';
@@ -20,7 +19,6 @@ type FileWrite = (signal: AbortSignal) => Promise<string>;
 /** An export resolves to false when it was stopped, or the rider chose no directory. */
 export interface RideExportService {
   progress: RideExportStore;
-  countRides(): Promise<number>;
   /** Exports one GPX file. */
   exportRide(rideId: string, destination: RideExportDestination): Promise<boolean>;
   /** Exports one ZIP file of GPX and CSV files. */
@@ -30,7 +28,7 @@ export interface RideExportService {
 }
 
 export function createRideExportService(context: ServiceContext): RideExportService {
-  const { platform, database } = context;
+  const { platform } = context;
   const writer = createRideFileWriter(context);
   const progress = createRideExportStore();
   const tasks = createTaskGroup();
@@ -88,7 +86,6 @@ export function createRideExportService(context: ServiceContext): RideExportServ
 
   return {
     progress,
-    countRides: () => countRides(database),
     exportRide: (rideId, destination) =>
       runExport(() => writer.writeGpx(STAGING_DIRECTORY, rideId), GPX_MIME_TYPE, destination),
     exportAllRides: (destination) =>

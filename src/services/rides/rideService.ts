@@ -1,6 +1,7 @@
 import type { SqlExecutor } from '../../database/database';
 import { getEvent, listEvents, updateEventExclusion } from '../../database/events';
 import {
+  countRides,
   getRide,
   listDayTotals,
   listRides,
@@ -40,6 +41,7 @@ export interface ExclusionChange {
 /** A method that takes an id rejects with `notFound` when nothing has that id. */
 export interface RideService extends HotspotService {
   filterStore: RideFilterStore;
+  countRides(): Promise<number>;
   getRidePage(filter: RideFilter, cursor: RideCursor | null): Promise<RidePage>;
   /** `today` is a calendar day, as `toLocalDay` returns it. */
   getWeeklyTotals(today: number): Promise<WeekTotals[]>;
@@ -88,6 +90,7 @@ export function createRideService(
   return {
     ...createHotspotService(context),
     filterStore: createRideFilterStore(),
+    countRides: () => countRides(database),
     getRidePage: (filter, cursor) => listRides(database, { limit: RIDE_PAGE_SIZE, cursor, filter }),
     getWeeklyTotals: async (today) =>
       buildWeeklyTotals(await listDayTotals(database, getChartDayRange(today)), today),
