@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
@@ -10,6 +10,8 @@ import {
   fitCamera,
   getViewportCenter,
   toPlanePoint,
+  toScreenPoint,
+  type Camera,
   type ScreenPoint,
   type Viewport,
 } from './camera';
@@ -49,24 +51,18 @@ function listControlBoxes({ width, height }: Viewport): Box[] {
   ];
 }
 
-/** The map without tiles. It makes no request. */
-export function MapCanvas({
+interface DrawnContentProps
+  extends MapContent, Pick<MapCanvasProps, 'accessibilityLabel' | 'viewport' | 'onMarkerPress'> {
+  camera: Camera;
+}
+
+const DrawnContent = memo(function DrawnContent({
   accessibilityLabel,
-  lines,
   markers,
-  cells,
-  bounds,
-  viewport,
-  isInScrollView,
   onMarkerPress,
-  onPositionPress,
-}: MapCanvasProps): ReactElement {
-  const { t } = useTranslation();
-  const { camera, hasMoved, gesture, zoom, reset } = useMapCamera({
-    fittedCamera: fitCamera(bounds, viewport, FIT_INSETS),
-    isInScrollView,
-    onTap: onPositionPress && reportPosition,
-  });
+  ...drawingProps
+}: DrawnContentProps) {
+  const { camera, viewport } = drawingProps;
   const projectedMarkers = useMemo(() => projectMarkers(markers), [markers]);
   const placedMarkers = placeMarkers(
     projectedMarkers,
@@ -74,6 +70,37 @@ export function MapCanvas({
     viewport,
     listControlBoxes(viewport),
   );
+  return (
+    <>
+      <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill}>
+        <MapDrawing {...drawingProps} placedMarkers={placedMarkers} />
+      </View>
+      <MarkerOverlay placedMarkers={placedMarkers} onPress={onMarkerPress} />
+    </>
+  );
+});
+
+/** The map without tiles. It makes no request. */
+export function MapCanvas({
+  bounds,
+  isInScrollView,
+  onPositionPress,
+  ...contentProps
+}: MapCanvasProps): ReactElement {
+  const { t } = useTranslation();
+  const { viewport } = contentProps;
+  const { camera, drawnCamera, hasMoved, gesture, zoom, reset } = useMapCamera({
+    fittedCamera: fitCamera(bounds, viewport, FIT_INSETS),
+    viewport,
+    isInScrollView,
+    onTap: onPositionPress && reportPosition,
+  });
+  const offset = toScreenPoint(drawnCamera.origin, camera);
+  const transform = [
+    { translateX: offset.x },
+    { translateY: offset.y },
+    { scale: camera.scale / drawnCamera.scale },
+  ];
   const center = getViewportCenter(viewport);
 
   function reportPosition(point: ScreenPoint): void {
@@ -84,10 +111,9 @@ export function MapCanvas({
     <View style={styles.canvas}>
       <GestureDetector gesture={gesture}>
         <View collapsable={false} style={StyleSheet.absoluteFill}>
-          <View accessible role="img" aria-label={accessibilityLabel}>
-            <MapDrawing {...{ lines, cells, placedMarkers, camera, viewport }} />
+          <View collapsable={false} style={[styles.content, { transform }]}>
+            <DrawnContent {...contentProps} camera={drawnCamera} />
           </View>
-          <MarkerOverlay placedMarkers={placedMarkers} onPress={onMarkerPress} />
         </View>
       </GestureDetector>
       <ScaleBar camera={camera} viewport={viewport} />
@@ -113,5 +139,6 @@ export function MapCanvas({
 
 const styles = StyleSheet.create({
   canvas: { position: 'absolute', inset: 0, backgroundColor: colors.field },
+  content: { position: 'absolute', inset: 0, transformOrigin: 'top left' },
   buttons: { position: 'absolute', top: spacing.xxs, right: spacing.xxs },
 });

@@ -1,10 +1,11 @@
 import { useMemo, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { getGroundScale, projectToPlane, type PlanePoint } from '../../domain/mercator';
 import { colors } from '../../theme';
 import { mapSizes } from '../../theme/map';
-import { buildPolylinePath, toScreenPoint, type Camera, type Viewport } from './camera';
+import { buildPolylinePath, OVERSCAN, toScreenPoint, type Camera, type Viewport } from './camera';
 import type { MapContent } from './mapContent';
 import { MarkerSymbol } from './MarkerSymbol';
 import type { PlacedMarker } from './markerLayout';
@@ -17,14 +18,16 @@ const ROUND_STROKE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'ro
 /** The grid is fixed to the ground, so that panning and zooming show on an empty canvas. */
 function buildGridPath({ origin, scale }: Camera, { width, height }: Viewport): string {
   const planeSpacing = 2 ** Math.ceil(Math.log2(MIN_GRID_SPACING / scale));
-  const listOffsets = (start: number, length: number): number[] =>
-    Array.from(
+  const listOffsets = (start: number, length: number): number[] => {
+    const firstIndex = Math.ceil((start - OVERSCAN / scale) / planeSpacing);
+    return Array.from(
       { length: Math.ceil(length / (planeSpacing * scale)) },
-      (_, index) => ((Math.ceil(start / planeSpacing) + index) * planeSpacing - start) * scale,
+      (_, index) => ((firstIndex + index) * planeSpacing - start) * scale,
     );
+  };
   return [
-    ...listOffsets(origin.x, width).map((x) => `M${x} 0V${height}`),
-    ...listOffsets(origin.y, height).map((y) => `M0 ${y}H${width}`),
+    ...listOffsets(origin.x, width).map((x) => `M${x} ${-OVERSCAN}v${height}`),
+    ...listOffsets(origin.y, height).map((y) => `M${-OVERSCAN} ${y}h${width}`),
   ].join('');
 }
 
@@ -69,10 +72,15 @@ export function MapDrawing({
   const routePath = buildPath(projected.sections);
   const plainCellsPath = buildCellsPath(projected.plainCells, camera);
   const incidentCellsPath = buildCellsPath(projected.incidentCells, camera);
+  const size = { width: viewport.width + 2 * OVERSCAN, height: viewport.height + 2 * OVERSCAN };
 
   return (
-    <Svg {...viewport}>
-      <Path d={buildGridPath(camera, viewport)} stroke={colors.border} strokeOpacity={0.7} />
+    <Svg
+      {...size}
+      viewBox={`${-OVERSCAN} ${-OVERSCAN} ${size.width} ${size.height}`}
+      style={styles.drawing}
+    >
+      <Path d={buildGridPath(camera, size)} stroke={colors.border} strokeOpacity={0.7} />
       <Path
         {...ROUND_STROKE}
         d={routePath}
@@ -108,3 +116,7 @@ export function MapDrawing({
     </Svg>
   );
 }
+
+const styles = StyleSheet.create({
+  drawing: { position: 'absolute', left: -OVERSCAN, top: -OVERSCAN },
+});

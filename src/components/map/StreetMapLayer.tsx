@@ -45,7 +45,12 @@ export function StreetMapLayer({
   return (
     <>
       {status !== 'failed' && (
-        <View aria-hidden={status === 'loading'} style={StyleSheet.absoluteFill}>
+        // A flattened view would reparent the native map when `aria-hidden` changes.
+        <View
+          collapsable={false}
+          aria-hidden={status === 'loading'}
+          style={StyleSheet.absoluteFill}
+        >
           <StreetMap {...streetMapProps} onLoaded={handleLoaded} />
         </View>
       )}

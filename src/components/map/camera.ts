@@ -20,6 +20,9 @@ export interface Camera {
   scale: number;
 }
 
+/** The drawing extends this many pixels beyond each edge of the viewport. */
+export const OVERSCAN = 64;
+
 /** In plane units: about 75 m in Germany, so that a single position has surroundings. */
 const MIN_FITTED_SPAN = 120;
 const MIN_SCALE = 0.000_01;
@@ -68,6 +71,18 @@ export function panCamera(camera: Camera, offset: ScreenPoint): Camera {
 export function zoomCamera(camera: Camera, factor: number, focus: ScreenPoint): Camera {
   const scale = Math.max(MIN_SCALE, Math.min(MAX_SCALE, camera.scale * factor));
   return alignCamera(toPlanePoint(focus, camera), focus, scale);
+}
+
+/** Whether `camera` moves no corner of the viewport further than `OVERSCAN` from `drawnCamera`. */
+export function isWithinOverscan(camera: Camera, drawnCamera: Camera, viewport: Viewport): boolean {
+  const corners = [
+    { x: 0, y: 0 },
+    { x: viewport.width, y: viewport.height },
+  ];
+  return corners.every((corner) => {
+    const { x, y } = toScreenPoint(toPlanePoint(corner, camera), drawnCamera);
+    return Math.abs(x - corner.x) <= OVERSCAN && Math.abs(y - corner.y) <= OVERSCAN;
+  });
 }
 
 /** The longest round distance (1, 2 or 5 times a power of ten) that fits into `maxWidth`. */

@@ -42,7 +42,7 @@ const MIN_SEPARATION = 7;
 const DOT_SIZE = 12;
 const LABEL_OFFSET = DOT_SIZE / 2 + mapSizes.labelPointer + 1;
 
-/** Projects the markers once, most important first, so that each frame only places them. */
+/** Projects the markers once, most important first, so that each redraw only places them. */
 export function projectMarkers(markers: readonly LabeledMarker[]): ProjectedMarker[] {
   return KIND_ORDER.flatMap((kind) => markers.filter((marker) => marker.kind === kind)).map(
     (marker) => ({ marker, planePoint: projectToPlane(marker) }),
@@ -88,12 +88,21 @@ function selectVisibleMarkers(
   viewport: Viewport,
 ): Pick<PlacedMarker, 'marker' | 'point'>[] {
   const visible: Pick<PlacedMarker, 'marker' | 'point'>[] = [];
+  // A ride can have 5,000 markers, so only the first marker of each cell is compared.
+  const visitedCells = new Set<number>();
+  // Cells are fixed to the ground, so that panning does not change which marker is first.
+  const cellSize = MIN_SEPARATION / camera.scale;
+  const columnCount = Math.ceil(viewport.width / MIN_SEPARATION) + 1;
   for (const { marker, planePoint } of markers) {
     const point = toScreenPoint(planePoint, camera);
-    if (
-      isInside(buildSquare(point, 0), viewport) &&
-      visible.every((other) => measureSeparation(point, other.point) >= MIN_SEPARATION)
-    ) {
+    const { x, y } = point;
+    const cell =
+      Math.floor(planePoint.y / cellSize) * columnCount + Math.floor(planePoint.x / cellSize);
+    if (x < 0 || y < 0 || x >= viewport.width || y >= viewport.height || visitedCells.has(cell)) {
+      continue;
+    }
+    visitedCells.add(cell);
+    if (visible.every((other) => measureSeparation(point, other.point) >= MIN_SEPARATION)) {
       visible.push({ marker, point });
     }
     if (visible.length === MAX_PLACED_MARKER_COUNT) {

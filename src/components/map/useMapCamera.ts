@@ -2,7 +2,14 @@ import { useState } from 'react';
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
 
 import { spacing } from '../../theme';
-import { panCamera, zoomCamera, type Camera, type ScreenPoint } from './camera';
+import {
+  isWithinOverscan,
+  panCamera,
+  zoomCamera,
+  type Camera,
+  type ScreenPoint,
+  type Viewport,
+} from './camera';
 
 const PAN_THRESHOLD = 10;
 /** A drag that starts this close to the left edge belongs to the iOS back swipe. */
@@ -10,25 +17,46 @@ const BACK_SWIPE_WIDTH = spacing.xl;
 
 interface MapCameraOptions {
   fittedCamera: Camera;
+  viewport: Viewport;
   /** Until the rider has moved such a map, a vertical drag scrolls the page. */
   isInScrollView: boolean;
   onTap?: (point: ScreenPoint) => void;
 }
 
-interface MapCamera {
+interface Cameras {
   camera: Camera;
+  /** Lags behind `camera` during a gesture, because redrawing takes longer than a frame. */
+  drawnCamera: Camera;
+}
+
+interface MapCamera extends Cameras {
   hasMoved: boolean;
   gesture: ComposedGesture;
   zoom(factor: number, focus: ScreenPoint): void;
   reset(): void;
 }
 
-export function useMapCamera({ fittedCamera, isInScrollView, onTap }: MapCameraOptions): MapCamera {
-  const [movedCamera, setMovedCamera] = useState<Camera | null>(null);
-  const hasMoved = movedCamera !== null;
+export function useMapCamera({
+  fittedCamera,
+  viewport,
+  isInScrollView,
+  onTap,
+}: MapCameraOptions): MapCamera {
+  const fittedCameras = { camera: fittedCamera, drawnCamera: fittedCamera };
+  const [movedCameras, setMovedCameras] = useState<Cameras | null>(null);
+  const hasMoved = movedCameras !== null;
 
-  function zoom(factor: number, focus: ScreenPoint): void {
-    setMovedCamera((current) => zoomCamera(current ?? fittedCamera, factor, focus));
+  function moveCamera(transformCamera: (camera: Camera) => Camera): void {
+    setMovedCameras((current) => {
+      const { camera: previousCamera, drawnCamera } = current ?? fittedCameras;
+      const camera = transformCamera(previousCamera);
+      const canKeepDrawing = isWithinOverscan(camera, drawnCamera, viewport);
+      return { camera, drawnCamera: canKeepDrawing ? drawnCamera : camera };
+    });
+  }
+
+  function redrawMap(): void {
+    setMovedCameras((current) => current && { ...current, drawnCamera: current.camera });
   }
 
   const pan = Gesture.Pan()
@@ -37,15 +65,19 @@ export function useMapCamera({ fittedCamera, isInScrollView, onTap }: MapCameraO
     .averageTouches(true)
     .hitSlop({ left: -BACK_SWIPE_WIDTH })
     .onChange(({ changeX, changeY }) =>
-      setMovedCamera((current) => panCamera(current ?? fittedCamera, { x: changeX, y: changeY })),
-    );
+      moveCamera((camera) => panCamera(camera, { x: changeX, y: changeY })),
+    )
+    .onEnd(redrawMap);
   if (isInScrollView && !hasMoved) {
     pan.activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD]).failOffsetY([-PAN_THRESHOLD, PAN_THRESHOLD]);
   }
   const pinch = Gesture.Pinch()
     .withTestId('map-pinch')
     .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) => zoom(scaleChange, { x: focalX, y: focalY }));
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      moveCamera((camera) => zoomCamera(camera, scaleChange, { x: focalX, y: focalY })),
+    )
+    .onEnd(redrawMap);
   const tap = Gesture.Tap()
     .withTestId('map-tap')
     .runOnJS(true)
@@ -54,10 +86,13 @@ export function useMapCamera({ fittedCamera, isInScrollView, onTap }: MapCameraO
     .onStart(({ x, y }) => onTap?.({ x, y }));
 
   return {
-    camera: movedCamera ?? fittedCamera,
+    ...(movedCameras ?? fittedCameras),
     hasMoved,
     gesture: Gesture.Race(Gesture.Simultaneous(pan, pinch), tap),
-    zoom,
-    reset: () => setMovedCamera(null),
+    zoom(factor, focus) {
+      moveCamera((camera) => zoomCamera(camera, factor, focus));
+      redrawMap();
+    },
+    reset: () => setMovedCameras(null),
   };
 }

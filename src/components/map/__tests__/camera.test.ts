@@ -1,6 +1,14 @@
 import { buildRoutePoint } from '../../../../test/rideFixtures';
 import { calculatePlaneBounds, projectToPlane } from '../../../domain/mercator';
-import { calculateScaleBar, fitCamera, panCamera, toScreenPoint, zoomCamera } from '../camera';
+import {
+  calculateScaleBar,
+  fitCamera,
+  isWithinOverscan,
+  OVERSCAN,
+  panCamera,
+  toScreenPoint,
+  zoomCamera,
+} from '../camera';
 
 const VIEWPORT = { width: 300, height: 220 };
 const INSETS = { top: 10, right: 10, bottom: 10, left: 10 };
@@ -40,4 +48,12 @@ it('gives the scale bar a round length that is true on the ground', () => {
     lengthM: 1000,
     width: expect.closeTo(50, 1),
   });
+});
+
+it.each([
+  ['a drag within the overscan', panCamera(CAMERA, { x: OVERSCAN - 1, y: 0 }), true],
+  ['a drag beyond the overscan', panCamera(CAMERA, { x: 0, y: -OVERSCAN - 1 }), false],
+  ['zooming out by half', zoomCamera(CAMERA, 0.5, { x: 0, y: 0 }), false],
+])('tells whether the drawing still covers the viewport after %s', (_name, camera, expected) => {
+  expect(isWithinOverscan(camera, CAMERA, VIEWPORT)).toBe(expected);
 });
