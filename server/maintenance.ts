@@ -1,7 +1,7 @@
 import { withConnection } from './database/database';
 import { deleteExpiredKeys } from './database/idempotencyKeys';
 import { deleteExpiredContacts } from './database/surveyContacts';
-import { claimTableRewrite, rewriteTables } from './database/tableRewrite';
+import { rewriteTablesIfDue } from './database/tableRewrite';
 
 const MAINTENANCE_INTERVAL_MS = 60 * 60 * 1000;
 
@@ -10,9 +10,7 @@ export async function runMaintenance(databaseUrl: string, now: number): Promise<
   await withConnection(databaseUrl, async (database) => {
     await deleteExpiredKeys(database, now);
     await deleteExpiredContacts(database, now);
-    if (await claimTableRewrite(database, now)) {
-      await rewriteTables(database);
-    }
+    await rewriteTablesIfDue(database, now);
   });
 }
 

@@ -1,7 +1,8 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import { claimTableRewrite } from '../database/tableRewrite';
+import { withConnection } from '../database/database';
+import { rewriteTablesIfDue } from '../database/tableRewrite';
 import { runMaintenance, scheduleHourly } from '../maintenance';
 import {
   createCellId,
@@ -15,6 +16,8 @@ import { setUpTestApp } from '../testing/testApp';
 
 const testApp = setUpTestApp();
 const runMaintenanceAt = (now) => runMaintenance(testApp.database.url, now);
+const rewriteTablesAt = (now) =>
+  withConnection(testApp.database.url, (database) => rewriteTablesIfDue(database, now));
 const uploadCell = (index) =>
   testApp.postJson('/segments', [createSegment({ cellId: createCellId(index) })], `key-${index}`);
 const submitWithContact = () =>
@@ -99,14 +102,28 @@ describe('table rewrite', () => {
     assert.deepEqual(rows, Array(50).fill({ close_count: 20 }));
   });
 
-  it('is claimed by one of several replicas', async () => {
-    const claims = await Promise.all([1, 2, 3].map(() => claimTableRewrite(testApp.database, NOW)));
-    assert.deepEqual(claims.sort(), [false, false, true]);
+  it('runs on one of several replicas', async () => {
+    const results = await Promise.all([1, 2, 3].map(() => rewriteTablesAt(NOW)));
+    assert.deepEqual(results.sort(), [false, false, true]);
   });
 
-  it('is claimed again on the next day', async () => {
-    await claimTableRewrite(testApp.database, NOW);
-    assert.equal(await claimTableRewrite(testApp.database, NOW + DAY_MS), true);
+  it('does not run twice on one day', async () => {
+    await rewriteTablesAt(NOW);
+    assert.equal(await rewriteTablesAt(NOW), false);
+  });
+
+  it('runs again on the next day', async () => {
+    await rewriteTablesAt(NOW);
+    assert.equal(await rewriteTablesAt(NOW + DAY_MS), true);
+  });
+
+  it('gives way to a running backup, and is repeated on the same day', async () => {
+    await withConnection(testApp.database.url, async (backup) => {
+      await backup.query('BEGIN');
+      await backup.query('LOCK TABLE hazard_totals IN ACCESS SHARE MODE');
+      await assert.rejects(rewriteTablesAt(NOW), /lock timeout/);
+    });
+    assert.equal(await rewriteTablesAt(NOW), true);
   });
 });
 

@@ -2,9 +2,9 @@ import assert from 'node:assert/strict';
 import { afterEach, beforeEach, describe, it } from 'node:test';
 import { setTimeout } from 'node:timers/promises';
 
-import { connectClient } from '../database/database';
+import { connectClient, withConnection } from '../database/database';
 import { migrateDatabase } from '../database/migrate';
-import { claimTableRewrite } from '../database/tableRewrite';
+import { rewriteTablesIfDue } from '../database/tableRewrite';
 import { createSegment } from '../testing/fixtures';
 import { startServerProcess } from '../testing/serverProcess';
 import { createThrowawayDatabase } from '../testing/throwawayDatabase';
@@ -83,7 +83,7 @@ describe('server process', { timeout: 120_000 }, () => {
   it('finishes a request in progress after SIGTERM, then exits with code 0', async () => {
     await migrateDatabase(database.url);
     // Otherwise the table rewrite could be the statement that waits for the lock.
-    await claimTableRewrite(database, Date.now());
+    await withConnection(database.url, (connection) => rewriteTablesIfDue(connection, Date.now()));
     const server = await startServer();
     const lockHolder = await connectClient(database.url);
     await lockHolder.query('BEGIN; LOCK TABLE hazard_totals');

@@ -51,7 +51,7 @@ CREATE TABLE survey_contacts (
   emails text[] NOT NULL
 );
 
--- Replicas claim a day's table rewrite by updating this single row.
+-- A single row with the UTC day of the last completed table rewrite.
 CREATE TABLE table_rewrite (last_run_on date NOT NULL);
 
 INSERT INTO table_rewrite VALUES ('-infinity');
