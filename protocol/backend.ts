@@ -24,11 +24,11 @@ const EARLIEST_DATE = '2010-01-01';
 
 const hourBucketSchema = z.iso
   .datetime({ abort: true, error: 'must be an ISO 8601 time in UTC' })
-  .regex(/T\d\d:00:00(\.0+)?Z$/, 'must be a whole hour')
+  .regex(/T\d\d:00:00(\.0{1,9})?Z$/, 'must be a whole hour')
   .refine((hourBucket) => hourBucket >= EARLIEST_DATE, `must not lie before ${EARLIEST_DATE}`);
 
 /** Every rule of a segment except the one that needs a clock; see `createSegmentSchema`. */
-export const segmentSchema = z
+const segmentSchema = z
   .strictObject({
     cellId: z
       .string()
@@ -50,7 +50,7 @@ export const segmentSchema = z
 
 export type Segment = z.infer<typeof segmentSchema>;
 
-export function isFutureHour(hourBucket: string, now: number): boolean {
+function isFutureHour(hourBucket: string, now: number): boolean {
   return Date.parse(hourBucket) > now;
 }
 
@@ -75,7 +75,7 @@ export const surveyQuestionSchema = z.object({
   options: z.array(z.string()),
 });
 
-export const surveySchema = z.object({
+const surveySchema = z.object({
   id: z.string().min(1),
   title: z.string().min(1),
   questions: z.array(surveyQuestionSchema).min(1),
@@ -86,7 +86,7 @@ export const surveySchema = z.object({
 export const surveyListSchema = z.array(surveySchema);
 
 /** Keyed by question id. A skipped question has no entry. */
-export const surveyAnswersSchema = z.record(z.string(), z.union([z.string(), z.array(z.string())]));
+const surveyAnswersSchema = z.record(z.string(), z.union([z.string(), z.array(z.string())]));
 
 /** The body of `POST /surveys/{id}/answers`. */
 export const answerSubmissionSchema = z.strictObject({

@@ -51,6 +51,18 @@ describe('create-survey', () => {
     );
   });
 
+  it('reads a file with a byte order mark and CRLF', async () => {
+    const text = JSON.stringify({ ...SURVEY, id: 'new' }, null, 2).replaceAll('\n', '\r\n');
+    await writeFile(getPath('survey.json'), `\uFEFF${text}`);
+    assert.equal((await createSurvey(testApp.database, getPath('survey.json'))).id, 'new');
+  });
+
+  it('rejects a file that is not UTF-8', async () => {
+    const text = JSON.stringify({ ...SURVEY, id: 'new', title: 'Köln' });
+    await writeFile(getPath('survey.json'), text, 'latin1');
+    await assert.rejects(createSurvey(testApp.database, getPath('survey.json')), /in UTF-8/);
+  });
+
   it('does not replace a survey with the same id', async () => {
     await assert.rejects(createFromFile({ id: SURVEY.id, title: 'Other' }), /already exists/);
     assert.deepEqual(await findSurvey(testApp.database, SURVEY.id), SURVEY);

@@ -136,6 +136,7 @@ describe('validation', () => {
     ['a cell outside the area', { cellId: 'CRS3035RES100mN9999900E9999900' }, 'cellId'],
     ['an hour that is not whole', { hourBucket: '2026-07-14T10:15:00Z' }, 'hourBucket'],
     ['an hour with milliseconds', { hourBucket: '2026-07-14T10:00:00.001Z' }, 'hourBucket'],
+    ['300 decimals', { hourBucket: `2026-07-14T10:00:00.${'0'.repeat(300)}Z` }, 'hourBucket'],
     ['an hour with a UTC offset', { hourBucket: '2026-07-14T10:00:00+02:00' }, 'hourBucket'],
     ['a date that does not exist', { hourBucket: '2026-02-30T10:00:00Z' }, 'hourBucket'],
     ['an hour in the future', { hourBucket: '2026-07-15T11:00:00Z' }, 'hourBucket'],

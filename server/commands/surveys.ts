@@ -20,11 +20,11 @@ async function getSurvey(database: Database, surveyId: string): Promise<Survey> 
 }
 
 async function readJsonFile(filePath: string): Promise<unknown> {
-  const text = new TextDecoder().decode(await readFile(filePath));
+  const bytes = await readFile(filePath);
   try {
-    return JSON.parse(text);
+    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch (error) {
-    throw new InvalidInputError(filePath, `must be JSON (${String(error)})`);
+    throw new InvalidInputError(filePath, `must be JSON in UTF-8 (${String(error)})`);
   }
 }
 

@@ -8,7 +8,7 @@ import { cleanRoute } from './route';
 import type { RideEvent, RoutePoint } from './types';
 
 /** Fixed, so that counts are comparable and do not reveal the rider's own threshold. */
-export const SHARED_THRESHOLD_CM = 150;
+const SHARED_THRESHOLD_CM = 150;
 const TRIM_LENGTH_M = 300;
 
 /** Both the unit's events and stored events have this shape. */
