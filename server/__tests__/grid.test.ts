@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { describe, it } from 'node:test';
 
-import { findCellId, getCellCenter, parseCellId, projectToGrid } from '../../protocol/grid';
+import {
+  findCellId,
+  getCellCenter,
+  INNER_AREA,
+  isInGridArea,
+  parseCellId,
+  projectToGrid,
+  unprojectFromGrid,
+} from '../../protocol/grid';
 
 const LEIPZIG_CELL_ID = 'CRS3035RES100mN3139200E4486300';
 
@@ -32,6 +40,15 @@ describe('EPSG:3035 grid', () => {
       assert.equal(findCellId(position), null);
     });
   }
+
+  it('contains all of the inner area, whose cells are valid without a projection', () => {
+    const { south, north, west, east } = INNER_AREA;
+    for (let northingM = south; northingM <= north; northingM += 100_000) {
+      for (let eastingM = west; eastingM <= east; eastingM += 100_000) {
+        assert.ok(isInGridArea(unprojectFromGrid({ eastingM, northingM })));
+      }
+    }
+  });
 
   it('throws on a malformed cell id', () => {
     assert.throws(() => parseCellId('100mN31392E44863'), RangeError);
