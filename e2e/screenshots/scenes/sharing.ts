@@ -1,5 +1,6 @@
-import type { Route } from 'playwright-core';
+import type { Request, Route } from 'playwright-core';
 
+import { RADIO_PATH } from '../../../dev/radios/controlProtocol';
 import { DAY_MS } from '../../../src/domain/instant';
 import type { Consent } from '../../../src/domain/types';
 import type { Settings } from '../../../src/services/settings/settingsService';
@@ -118,6 +119,29 @@ export const scenes: Scene[] = [
       await openTab(session, 'Share');
       await scrollToText(session, t('sharing.deferred', { count: 5 }));
       await capture('deferred');
+    },
+  },
+  {
+    name: 'still on the unit’s Wi-Fi',
+    options: { hasBackend: true, settings: createSettings({ shareStats: true }) },
+    async run(session) {
+      const { t, page, simulator, capture } = session;
+      await pairUnit(session);
+      // Joining and leaving never end, so the phone stays on the network after the cancel.
+      const hasOperation = (request: Request, name: string): boolean =>
+        request.url().endsWith(RADIO_PATH) && request.postDataJSON().name === name;
+      await page.route(`**${RADIO_PATH}`, async (route) => {
+        if (!['join', 'leave'].some((name) => hasOperation(route.request(), name))) {
+          await route.fallback();
+        }
+      });
+      const joinRequest = page.waitForRequest((request) => hasOperation(request, 'join'));
+      await press(session, t('devices.syncRidesFrom', { name: simulator.unit.name }));
+      await joinRequest;
+      await press(session, t('common.cancel'));
+      await openTab(session, 'Share');
+      await waitForText(session, t('sharing.connection.onUnitWifi.title'));
+      await capture('on-unit-wifi');
     },
   },
   {

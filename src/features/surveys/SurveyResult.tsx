@@ -15,6 +15,7 @@ import {
 import { normalizeAnswers, type Survey } from '../../domain/surveys';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { Tone } from '../../theme';
+import { useSurveySummary } from './useSurveySummary';
 
 type ResultState = 'sent' | 'queued' | 'closed';
 
@@ -34,6 +35,7 @@ export function SurveyResult({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const summary = useSurveySummary(survey);
   const { questions, answer } = survey;
   const answers = new Map(Object.entries(normalizeAnswers(answer?.answers ?? {}, questions)));
   const hasAnswers = answers.size > 0;
@@ -44,7 +46,7 @@ export function SurveyResult({
   return (
     <Screen
       title={t('surveys.title')}
-      subtitle={survey.title}
+      subtitle={summary}
       footer={<Button label={t('common.done')} onPress={navigation.goBack} />}
     >
       <MessageView
@@ -53,7 +55,7 @@ export function SurveyResult({
         message={t(`surveys.results.${result}.message`)}
       />
       {hasAnswers && (
-        <Section title={t('surveys.yourAnswers')}>
+        <Section title={survey.title}>
           <ListGroup>
             {questions.map(({ id, text }) => (
               <ListItem

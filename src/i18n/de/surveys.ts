@@ -60,6 +60,5 @@ export const surveys: Translation<typeof english> = {
       message: 'Deine Antworten wurden nicht mehr rechtzeitig gesendet.',
     },
   },
-  yourAnswers: 'Deine Antworten',
   skipped: 'Ausgelassen',
 };

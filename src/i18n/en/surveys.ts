@@ -54,6 +54,5 @@ export const surveys = {
       message: 'It closed before your answers were sent.',
     },
   },
-  yourAnswers: 'Your answers',
   skipped: 'Skipped',
 };
