@@ -84,7 +84,7 @@ export const sharing: Translation<typeof english> = {
     },
     onUnitWifi: {
       title: 'Mit deinem Gerät verbunden',
-      message: 'Sein WLAN hat kein Internet. Gesendet wird nach dem Synchronisieren.',
+      message: 'Im WLAN des Geräts gibt es kein Internet. Gesendet wird nach dem Sync.',
     },
     serverUnreachable: {
       title: 'Server nicht erreichbar',
