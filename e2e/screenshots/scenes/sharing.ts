@@ -266,7 +266,9 @@ export const scenes: Scene[] = [
       await openTab(session, 'Share');
       await press(session, t('hazardReport.action'));
       await capture('hazard-new');
-      await getControl(session, t('hazardReport.place.mapLabel'), 'img').click();
+      await getControl(session, t('hazardReport.place.mapLabel'), 'img').click({
+        position: { x: 140, y: 90 },
+      });
       await typeText(session, t('hazardReport.place.name'), 'Karl-Liebknecht-Straße');
       await press(session, t('hazardReport.categories.parking'), 'radio');
       await typeText(session, t('hazardReport.details.description'), 'Vans block the lane daily.');

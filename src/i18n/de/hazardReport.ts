@@ -19,7 +19,7 @@ export const hazardReport: Translation<typeof english> = {
     chosen: 'Gewählt: {{coordinates}}',
     clear: 'Gewählte Stelle entfernen',
     name: 'Straße oder Ort',
-    namePlaceholder: 'Zum Beispiel Bahnhofstraße',
+    namePlaceholder: 'z. B. Ringstraße',
     missing: 'Gib an, wo die Gefahrenstelle ist.',
   },
   category: { section: 'Was ist das Problem?', missing: 'Wähle aus, was das Problem ist.' },
