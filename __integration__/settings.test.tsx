@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { buildClip, completeClips, seedRide } from '../test/rideFixtures';
 import { openTab, press, renderTestApp, typeText } from '../test/renderTestApp';
@@ -9,8 +9,9 @@ async function openSettings(seed) {
   return platform;
 }
 
-async function seedHeldEvidence(services) {
-  const { events } = await services.rides.getRideDetail(await seedRide(services, { events: [{}] }));
+async function seedHeldEvidence(services, event = {}) {
+  const rideId = await seedRide(services, { events: [event] });
+  const { events } = await services.rides.getRideDetail(rideId);
   const { id } = await services.evidence.saveEvent(events[0].id);
   await services.evidence.setHeld(id, true);
 }
@@ -63,7 +64,38 @@ it('frees the space of ride videos', async () => {
   expect(await screen.findByText('Nothing to free up')).toBeOnTheScreen();
 });
 
+it('warns before deleting a ride whose evidence waits for its video', async () => {
+  await renderTestApp({
+    seed: (services) => seedHeldEvidence(services, { clip: buildClip('c-1') }),
+  });
+  await press(/8 Jan/);
+  await press('Ride options');
+  await press(/^Delete ride/);
+  expect(await screen.findByText(/^1 piece of evidence .* still waiting/)).toBeOnTheScreen();
+});
+
 describe('Delete all data without upload', () => {
+  it('warns of held evidence that waits for its video', async () => {
+    await openSettings((services) => seedHeldEvidence(services, { clip: buildClip('c-1') }));
+    await press('Delete all data without upload');
+    expect(
+      await screen.findByRole('checkbox', { name: /Still waiting for its video/ }),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows progress until it has finished', async () => {
+    const platform = await openSettings();
+    let finishClearing;
+    platform.files.clearCache = () => new Promise((resolve) => (finishClearing = resolve));
+    await press('Delete all data without upload');
+    await typeText('Type DELETE to confirm', 'DELETE');
+    await press('Delete everything');
+    await screen.findByRole('progressbar', { name: 'Deleting your data', value: { now: 90 } });
+
+    await waitFor(() => finishClearing());
+    expect(await screen.findByText('All data deleted')).toBeOnTheScreen();
+  });
+
   it('stays disabled until DELETE is typed', async () => {
     await openSettings();
     await press('Delete all data without upload');

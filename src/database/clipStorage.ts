@@ -1,4 +1,7 @@
+import type { Clip } from '../domain/types';
 import type { SqlExecutor } from './database';
+
+export type ClipFile = Pick<Clip, 'id' | 'localUri'>;
 
 export interface ClipTotals {
   count: number;
@@ -28,19 +31,21 @@ export async function sumRemovableClips(
   return totals ?? { count: 0, sizeBytes: 0 };
 }
 
-export async function markClipsRemoved(
+/** The oldest clip comes first. */
+export function listRemovableClips(
   database: SqlExecutor,
   recordedBefore: number,
-): Promise<void> {
-  await database.run(
-    `UPDATE clips SET status = 'removed' WHERE id IN (SELECT clips.id ${REMOVABLE_CLIPS})`,
+): Promise<ClipFile[]> {
+  return database.selectAll(
+    `SELECT clips.id, local_uri AS localUri ${REMOVABLE_CLIPS}
+     ORDER BY coalesce(events.at, rides.imported_at), clips.id`,
     [recordedBefore],
   );
 }
 
-export async function listRemovedClipPaths(database: SqlExecutor): Promise<string[]> {
-  const rows = await database.selectAll<{ path: string }>(
-    `SELECT local_uri AS path FROM clips WHERE status = 'removed'`,
+export async function markClipsRemoved(database: SqlExecutor, clipIds: string[]): Promise<void> {
+  await database.run(
+    `UPDATE clips SET status = 'removed' WHERE id IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(clipIds)],
   );
-  return rows.map((row) => row.path);
 }

@@ -56,6 +56,16 @@ async function migrate(connection: SqlDatabase): Promise<void> {
   }
 }
 
+/** `secure_delete` alone misses the copies of a row that page rebalancing leaves behind. */
+async function eraseDeletedData(connection: SqlDatabase): Promise<void> {
+  try {
+    await connection.execAsync('VACUUM');
+  } finally {
+    // A VACUUM that runs out of space leaves a log that fills the disk and still holds the rows.
+    await connection.execAsync('PRAGMA wal_checkpoint(TRUNCATE)');
+  }
+}
+
 function createDatabase(connection: SqlDatabase): Database {
   const enqueue = createSerialQueue();
   const executor = createExecutor(connection);
@@ -64,8 +74,7 @@ function createDatabase(connection: SqlDatabase): Database {
     selectAll: (sql, parameters) => enqueue(() => executor.selectAll(sql, parameters)),
     selectOne: (sql, parameters) => enqueue(() => executor.selectOne(sql, parameters)),
     runTransaction: (work) => enqueue(() => runInTransaction(connection, () => work(executor))),
-    eraseDeletedData: () =>
-      enqueue(() => connection.execAsync('VACUUM; PRAGMA wal_checkpoint(TRUNCATE)')),
+    eraseDeletedData: () => enqueue(() => eraseDeletedData(connection)),
   };
 }
 

@@ -1,4 +1,5 @@
 import type { EvidenceFacts, EvidencePackage } from '../domain/evidence';
+import type { Reporter } from '../domain/reportDetails';
 import type { ClipStatus, Language } from '../domain/types';
 import type { SqlExecutor } from './database';
 
@@ -79,6 +80,16 @@ export async function findPackageOfEvent(
   eventId: string,
 ): Promise<EvidencePackage | null> {
   return (await selectPackages(database, 'WHERE packages.event_id = ?', [eventId]))[0] ?? null;
+}
+
+/** The name and address in the most recently saved package that has details. */
+export function findLatestReporter(database: SqlExecutor): Promise<Reporter | null> {
+  return database.selectOne(
+    `SELECT json_extract(details, '$.reporterName') AS reporterName,
+       json_extract(details, '$.reporterAddress') AS reporterAddress
+     FROM evidence_packages WHERE details IS NOT NULL
+     ORDER BY created_at DESC, rowid DESC LIMIT 1`,
+  );
 }
 
 /** The packages of a ride whose clip can still arrive. */

@@ -5,6 +5,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 
+import { useMutationWithProgress, type MutationWithProgress } from './useMutationWithProgress';
 import { useServices } from './useServices';
 
 /** The evidence packages of a ride that would never get their clip if the ride were deleted. */
@@ -22,7 +23,6 @@ export function useDeleteRide(): UseMutationResult<void, Error, string> {
 }
 
 /** The variable lists the held packages that the rider released. */
-export function useDeleteAllData(): UseMutationResult<void, Error, string[]> {
-  const { deletion } = useServices();
-  return useMutation({ mutationFn: (packageIds) => deletion.deleteAllData(packageIds) });
+export function useDeleteAllData(): MutationWithProgress<string[]> {
+  return useMutationWithProgress<string[]>(useServices().deletion.deleteAllData);
 }

@@ -113,10 +113,10 @@ export function useSetEvidenceHeld(): UseMutationResult<
 
 export function useDeleteEvidence(packageId: string): UseMutationResult<void, Error, void> {
   const { t } = useTranslation();
-  const { evidence } = useServices();
+  const { deletion } = useServices();
   const { showSuccess } = useToasts();
   return useMutation({
-    mutationFn: () => evidence.deletePackage(packageId),
+    mutationFn: () => deletion.deletePackage(packageId),
     onSuccess: () => showSuccess(t('evidence.deletion.toast')),
   });
 }

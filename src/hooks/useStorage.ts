@@ -1,11 +1,7 @@
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { StorageUsage } from '../services/deletion/storageService';
+import { useMutationWithProgress, type MutationWithProgress } from './useMutationWithProgress';
 import { useServices } from './useServices';
 
 export function useStorageUsage(): UseQueryResult<StorageUsage> {
@@ -14,7 +10,6 @@ export function useStorageUsage(): UseQueryResult<StorageUsage> {
 }
 
 /** The variable is the clips' minimum age in days, or null for every clip. */
-export function useRemoveClips(): UseMutationResult<void, Error, number | null> {
-  const { storage } = useServices();
-  return useMutation({ mutationFn: storage.removeClips });
+export function useRemoveClips(): MutationWithProgress<number | null> {
+  return useMutationWithProgress(useServices().storage.removeClips);
 }

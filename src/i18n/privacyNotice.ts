@@ -7,7 +7,9 @@ export const PRIVACY_NOTICES: Record<Language, string> = {
 
 Leeway stores your rides with their routes, measurements and videos, your evidence and report details, survey answers, your settings and e-mail address, and each unit’s Wi-Fi password. It needs them to show and export your rides. The operator has no access to them.
 
-They stay until you delete them or remove the app. Rides, videos and evidence are left out of iCloud and Android backups.
+They stay until you delete them or remove the app. Of a deleted ride, Leeway keeps its number and whether it was shared. If you share statistics, it also stores unsent counts. It remembers sent squares for 7 days, even if you delete their ride.
+
+Rides, videos and evidence are left out of iCloud and Android backups.
 
 ## Hazard statistics
 
@@ -52,7 +54,9 @@ You can complain to a data protection authority, for example where you live (Art
 
 Leeway speichert deine Fahrten mit Strecken, Messwerten und Videos, deine Beweise und Angaben für Berichte, Umfrageantworten, deine Einstellungen und E-Mail-Adresse sowie das WLAN-Passwort jedes Geräts. Das ist nötig, um deine Fahrten zu zeigen und zu exportieren. Der Betreiber hat darauf keinen Zugriff.
 
-Die Daten bleiben, bis du sie löschst oder die App entfernst. Fahrten, Videos und Beweise sind von iCloud- und Android-Backups ausgenommen.
+Die Daten bleiben, bis du sie löschst oder die App entfernst. Von einer gelöschten Fahrt bleibt ihre Nummer und ob sie geteilt wurde. Teilst du Statistiken, speichert Leeway außerdem ungesendete Zahlen. Gesendete Quadrate merkt es sich 7 Tage lang, auch wenn du die Fahrt löschst.
+
+Fahrten, Videos und Beweise sind von iCloud- und Android-Backups ausgenommen.
 
 ## Gefahrenstatistik
 

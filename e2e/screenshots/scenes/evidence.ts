@@ -226,9 +226,32 @@ export const scenes: Scene[] = [
       await press(session, t('evidence.export.action'));
       await capture('export-waiting');
       await closeSheet(session);
-      await goBack(session, 3);
+      await press(session, new RegExp(`^${t('evidence.hold.title')},`), 'switch');
+      await goBack(session, 2);
+      await press(session, t('rides.detail.menu'));
+      await pressListItem(session, t('rides.detail.delete'));
+      await waitForText(session, t('settings.deleteRide.waiting', { count: 1 }));
+      await captureScrolled('delete-ride-waiting');
+      await press(session, t('common.cancel'));
+      await goBack(session);
       await openTab(session, 'Evidence');
       await captureScrolled('list-without-videos');
+      await openTab(session, 'Settings');
+      await press(session, t('settings.deleteAll.action'));
+      await waitForText(session, t('settings.deleteAll.held'));
+      await captureScrolled('delete-all-held');
+    },
+  },
+  {
+    name: 'render crash',
+    expectedConsoleProblems: /crashing/,
+    async run(session) {
+      await startWithRides(session);
+      await openRide(session, 'overtakes');
+      await session.setSwitches({ videoSurface: 'crashing' });
+      await openOvertake(session, 120);
+      await waitForText(session, session.t('common.crash.title'));
+      await session.capture('render-crash');
     },
   },
   {

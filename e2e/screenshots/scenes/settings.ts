@@ -13,6 +13,11 @@ export const scenes: Scene[] = [
       await openTab(session, 'Settings');
       await captureScrolled('list');
 
+      await press(session, t('settings.privacyNotice.title'));
+      await waitForText(session, t('settings.privacyNotice.noOperator'));
+      await capture('privacy-notice-without-operator');
+      await press(session, t('common.back'));
+
       await press(session, new RegExp(`^${t('settings.email.title')},`));
       await typeText(session, t('settings.email.label'), 'kim@example');
       await press(session, t('common.save'));
@@ -77,7 +82,10 @@ export const scenes: Scene[] = [
       await captureScrolled('storage');
       await press(session, t('settings.storage.freeUp'));
       await capture('storage-confirmation');
+      await session.setSwitches({ database: 'pending', databaseStatementFilter: 'UPDATE clips' });
       await press(session, t('settings.storage.confirm'));
+      await capture('storage-in-progress');
+      await session.setSwitches({ database: 'working' });
       await waitForText(session, t('settings.storage.emptyTitle'));
       await capture('storage-empty');
       await press(session, t('common.back'));
@@ -85,7 +93,7 @@ export const scenes: Scene[] = [
       await press(session, t('settings.deleteAll.action'));
       await captureScrolled('delete-all');
       await typeText(session, t('settings.deleteAll.field'), 'DELETE');
-      await session.setSwitches({ database: 'pending' });
+      await session.setSwitches({ database: 'pending', databaseStatementFilter: 'DELETE FROM' });
       await press(session, t('settings.deleteAll.confirm'));
       await capture('delete-all-in-progress');
       await session.setSwitches({ database: 'working' });

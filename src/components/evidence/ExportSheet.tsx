@@ -4,14 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { getClipState, type ClipState, type EvidencePackage } from '../../domain/evidence';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useEvidenceExport, type EvidenceExport } from '../../hooks/useEvidenceExport';
-import { useFormatter } from '../../hooks/useFormatter';
 import type { ManualChapterId } from '../../i18n/manual/chapterIds';
 import { getErrorKind } from '../../lib/errors';
 import { ErrorNotice } from '../ErrorNotice';
 import { getErrorPresentation } from '../errorPresentation';
-import { Button, Column, ListGroup, ListItem, ProgressBar, Row, Sheet, Typography } from '../ui';
+import { LabeledProgress } from '../progress/LabeledProgress';
+import { Button, Column, ListGroup, ListItem, Sheet } from '../ui';
 import { ReportDetailsItem } from './ReportDetailsItem';
 import { ReportLanguagePicker } from './ReportLanguagePicker';
 
@@ -24,21 +23,10 @@ const MESSAGE_KEYS = {
 
 function ExportProgressView({ progress, reset }: EvidenceExport): ReactElement {
   const { t } = useTranslation();
-  const { formatPercent } = useFormatter();
-  const { step, fraction } = useStore(progress);
-  const label = t(`evidence.export.steps.${step}`);
-  useAnnouncement(label);
+  const step = useStore(progress, (state) => state.step);
   return (
     <Column gap="lg">
-      <Column gap="sm">
-        <Row justify="space-between" gap="md">
-          <Typography weight="medium">{label}</Typography>
-          <Typography color="textMuted" isNumeric>
-            {formatPercent(fraction)}
-          </Typography>
-        </Row>
-        <ProgressBar fraction={fraction} label={label} />
-      </Column>
+      <LabeledProgress label={t(`evidence.export.steps.${step}`)} progress={progress} />
       <Button label={t('common.cancel')} variant="secondary" onPress={reset} />
     </Column>
   );

@@ -65,7 +65,7 @@ export function ClipPlayer({ clip }: { clip: ClipTiming & Pick<Clip, 'localUri'>
 
   return (
     <>
-      <View aria-hidden={isFullScreen} style={styles.player}>
+      <View collapsable={false} aria-hidden={isFullScreen} style={styles.player}>
         <View style={styles.picture}>{!isFullScreen && surface}</View>
         <PlayerControls
           playback={playback}

@@ -1,6 +1,6 @@
 /**
  * `event_id` is not a foreign key, because a package outlives its ride. `facts` and `details` are
- * JSON. `reporter` has at most one row: the rider's name and address, kept for the next report.
+ * JSON.
  */
 export const CREATE_EVIDENCE = `
   CREATE TABLE evidence_packages (
@@ -15,11 +15,5 @@ export const CREATE_EVIDENCE = `
     pdf_uri TEXT NOT NULL,
     held INTEGER NOT NULL DEFAULT 0,
     exported_at INTEGER
-  );
-
-  CREATE TABLE reporter (
-    id INTEGER PRIMARY KEY CHECK (id = 1),
-    name TEXT NOT NULL,
-    address TEXT NOT NULL
   );
 `;

@@ -1,19 +1,12 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { formatEventTitle } from '../../components/rides/eventPresentation';
-import {
-  ChoiceItem,
-  ConfirmationSheet,
-  ListGroup,
-  Notice,
-  TextField,
-  Typography,
-} from '../../components/ui';
+import { LabeledProgress } from '../../components/progress/LabeledProgress';
+import { ConfirmationSheet, TextField, Typography } from '../../components/ui';
 import { useDeleteAllData } from '../../hooks/useDeletion';
 import { useHeldEvidencePackages } from '../../hooks/useEvidence';
-import { useFormatter } from '../../hooks/useFormatter';
 import { useToasts } from '../../hooks/useToasts';
+import { HeldPackageChoices } from './HeldPackageChoices';
 
 const CONFIRMATION_WORD = 'DELETE';
 
@@ -26,7 +19,6 @@ export function DeleteAllSheet({
 }): ReactElement {
   const { t } = useTranslation();
   const { showSuccess } = useToasts();
-  const formatter = useFormatter();
   const deleteAllData = useDeleteAllData();
   const heldPackages = useHeldEvidencePackages().data ?? [];
   const [releasedIds, setReleasedIds] = useState<string[]>([]);
@@ -38,14 +30,11 @@ export function DeleteAllSheet({
     onClose();
   }
 
-  function toggleRelease(packageId: string): void {
-    const otherIds = releasedIds.filter((id) => id !== packageId);
-    setReleasedIds(releasedIds.includes(packageId) ? otherIds : [...otherIds, packageId]);
-  }
-
   function handleConfirm(): void {
-    const isHeldEvidenceKept = heldPackages.length > releasedIds.length;
+    const isHeldEvidenceKept = heldPackages.some(({ id }) => !releasedIds.includes(id));
     deleteAllData.mutate(releasedIds, {
+      // The field returns empty, so a second attempt asks for the word again.
+      onError: () => setIsConfirmed(false),
       onSuccess() {
         closeSheet();
         showSuccess(t(`settings.deleteAll.${isHeldEvidenceKept ? 'doneExceptHeld' : 'done'}`));
@@ -64,39 +53,33 @@ export function DeleteAllSheet({
       isBusy={deleteAllData.isPending}
       onConfirm={handleConfirm}
     >
-      <Typography variant="label" color="textMuted">
-        {t('settings.deleteAll.remains')}
-      </Typography>
-      {heldPackages.length > 0 && (
+      {deleteAllData.isPending ? (
+        <LabeledProgress
+          label={t('settings.deleteAll.progress')}
+          progress={deleteAllData.progress}
+        />
+      ) : (
         <>
-          <Notice tone="warning" icon="lock-closed" message={t('settings.deleteAll.held')} />
-          <ListGroup>
-            {heldPackages.map(({ id, facts }) => (
-              <ChoiceItem
-                key={id}
-                title={formatEventTitle(facts, t, formatter)}
-                subtitle={formatter.formatInstant(
-                  facts.at,
-                  'weekdayDateTime',
-                  facts.utcOffsetMinutes,
-                )}
-                role="checkbox"
-                isChecked={releasedIds.includes(id)}
-                isDisabled={deleteAllData.isPending}
-                onPress={() => toggleRelease(id)}
-              />
-            ))}
-          </ListGroup>
+          <Typography variant="label" color="textMuted">
+            {t('settings.deleteAll.remains')}
+          </Typography>
+          {heldPackages.length > 0 && (
+            <HeldPackageChoices
+              packages={heldPackages}
+              releasedIds={releasedIds}
+              onChange={setReleasedIds}
+            />
+          )}
+          <TextField
+            isInSheet
+            label={t('settings.deleteAll.field')}
+            autoCapitalize="characters"
+            autoCorrect={false}
+            enterKeyHint="done"
+            onChangeText={(text) => setIsConfirmed(text.trim() === CONFIRMATION_WORD)}
+          />
         </>
       )}
-      <TextField
-        isInSheet
-        label={t('settings.deleteAll.field')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        enterKeyHint="done"
-        onChangeText={(text) => setIsConfirmed(text.trim() === CONFIRMATION_WORD)}
-      />
     </ConfirmationSheet>
   );
 }

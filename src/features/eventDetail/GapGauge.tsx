@@ -2,11 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { Card, Pill, Row, Typography } from '../../components/ui';
 import { isCloseOvertake } from '../../domain/overtakes';
 import { useFormatter } from '../../hooks/useFormatter';
 import { colors, radii, spacing, tones, type Tone } from '../../theme';
 import { evidenceSizes } from '../../theme/evidence';
-import { Card, Pill, Row, Typography } from '../../components/ui';
 
 const MIN_SCALE_CM = 250;
 /** The limit stands at most this far along the scale, which leaves room for both labels. */

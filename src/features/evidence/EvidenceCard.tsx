@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { formatEventTitle } from '../../components/rides/eventPresentation';
 import { Button, Card, Column, Icon, Row, Touchable, Typography } from '../../components/ui';
 import type { EvidencePackage } from '../../domain/evidence';
 import { useFormatter } from '../../hooks/useFormatter';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { spacing } from '../../theme';
 import { EvidenceStatus } from './EvidenceStatus';
 import { EvidenceStill } from './EvidenceStill';
-
-/** Below this width at normal text size, the still shrinks to leave room for the title. */
-const MIN_WIDTH_FOR_WIDE_STILL = 360;
 
 interface EvidenceCardProps {
   evidencePackage: EvidencePackage;
@@ -23,8 +21,7 @@ export function EvidenceCard({ evidencePackage, onExport }: EvidenceCardProps): 
   const { t } = useTranslation();
   const formatter = useFormatter();
   const navigation = useNavigation();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < MIN_WIDTH_FOR_WIDE_STILL;
+  const isNarrow = useIsNarrow();
   const { id: packageId, facts, exportedAt } = evidencePackage;
   const title = formatEventTitle(facts, t, formatter);
   const date = formatter.formatInstant(facts.at, 'weekdayDateTime', facts.utcOffsetMinutes);

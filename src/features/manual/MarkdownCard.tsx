@@ -28,7 +28,12 @@ const styles = StyleSheet.create({
   heading: { marginTop: spacing.lg, marginBottom: spacing.sm },
 });
 
-const listMarker = { width: sizes.iconLarge, marginLeft: 0, marginRight: 0, color: colors.primary };
+const listMarker = {
+  minWidth: sizes.icon,
+  marginLeft: 0,
+  marginRight: spacing.sm,
+  color: colors.primary,
+};
 
 const markdownStyles = StyleSheet.create({
   body: { ...typeScale.body, color: colors.text, fontFamily: fonts.regular },

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { LabeledProgress } from '../../components/progress/LabeledProgress';
 import {
   Button,
   ChoiceItem,
@@ -78,7 +79,11 @@ export function FreeUpSpaceSection({ options }: { options: RemovableClips[] }): 
         confirmLabel={t('settings.storage.confirm')}
         isBusy={removeClips.isPending}
         onConfirm={() => removeClips.mutate(selected.minAgeDays, { onSuccess: handleRemoved })}
-      />
+      >
+        {removeClips.isPending && (
+          <LabeledProgress label={t('settings.storage.progress')} progress={removeClips.progress} />
+        )}
+      </ConfirmationSheet>
     </>
   );
 }

@@ -66,7 +66,11 @@ export function WelcomePager({ pages, finalActions }: WelcomePagerProps): ReactE
             onScrollBeginDrag: () => (scrollTargetRef.current = 0),
             onViewableItemsChanged: handleSwipe,
             renderItem: ({ item, index }) => (
-              <View aria-hidden={index !== pageIndex} style={{ width, height: pageHeight }}>
+              <View
+                collapsable={false}
+                aria-hidden={index !== pageIndex}
+                style={{ width, height: pageHeight }}
+              >
                 {item.image}
               </View>
             ),

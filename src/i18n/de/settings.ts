@@ -48,8 +48,9 @@ export const settings: Translation<typeof english> = {
     confirmTitle_one: '{{count}} Video entfernen?',
     confirmTitle_other: '{{count}} Videos entfernen?',
     confirmMessage:
-      'Damit werden {{size}} frei. Dein Gerät hat sie vielleicht schon überschrieben. Sichere deshalb vorher als Beweis, was du brauchst.',
+      'Damit werden {{size}} frei. Dein Gerät hat die Videos vielleicht schon überschrieben. Sichere deshalb vorher als Beweis, was du brauchst.',
     confirm: 'Videos entfernen',
+    progress: 'Videos werden entfernt',
     freed: '{{size}} freigegeben',
     emptyTitle: 'Nichts freizugeben',
     emptyMessage:
@@ -70,12 +71,14 @@ export const settings: Translation<typeof english> = {
     action: 'Alle Daten ohne Upload löschen',
     title: 'Alle Daten löschen?',
     message:
-      'Fahrten, Videos, Beweise, Angaben für Berichte, Umfrageantworten und alles, was auf den Upload wartet, wird gelöscht. Nichts wird gesendet. Das lässt sich nicht rückgängig machen.',
+      'Fahrten, Videos, Beweise, Angaben für Berichte, Umfrageantworten und alles, was auf den Upload wartet, werden gelöscht. Nichts wird gesendet. Das lässt sich nicht rückgängig machen.',
     remains:
-      'Es bleiben: deine Kopplungen, deine Einstellungen und Einwilligungen und die Kopie auf dem Gerät.',
+      'Es bleiben: deine Kopplungen, Einstellungen, Einwilligungen und E-Mail-Adresse sowie die Kopie auf dem Gerät.',
     held: 'Gesperrte Beweise bleiben erhalten. Hake an, was du entsperren und mitlöschen willst.',
-    field: 'Tippe zum Bestätigen DELETE',
+    heldWaiting: 'Wartet noch auf sein Video und bekommt es nach dem Löschen nicht mehr.',
+    field: 'Gib zum Bestätigen DELETE ein',
     confirm: 'Alles löschen',
+    progress: 'Deine Daten werden gelöscht',
     done: 'Alle Daten gelöscht',
     doneExceptHeld: 'Alle Daten außer gesperrten Beweisen gelöscht',
   },

@@ -11,7 +11,7 @@ export const welcome: Translation<typeof english> = {
     recording: {
       title: 'Video nur, wenn etwas passiert',
       message:
-        'Die Kamera speichert nur bei zu engem Überholen oder einem Sturz. Strecke und Abstände werden während der ganzen Fahrt aufgezeichnet.',
+        'Die Kamera speichert nur bei zu engem Überholen oder einem Sturz ein Video. Strecke und Abstände werden während der ganzen Fahrt aufgezeichnet.',
     },
     consent: {
       title: 'Du bestimmst, was du teilst',

@@ -47,6 +47,7 @@ export const settings = {
     confirmMessage:
       'This frees {{size}}. Your unit may have recorded over them, so first save what you need as evidence.',
     confirm: 'Remove videos',
+    progress: 'Removing videos',
     freed: '{{size}} freed',
     emptyTitle: 'Nothing to free up',
     emptyMessage: 'There are no ride videos on this phone. Evidence is never removed here.',
@@ -67,10 +68,13 @@ export const settings = {
     title: 'Delete all data?',
     message:
       'Rides, videos, evidence, report details, survey answers and everything waiting for upload are deleted. Nothing is sent. You can’t undo this.',
-    remains: 'What remains: your pairings, your settings and consent, and the unit’s own copy.',
+    remains:
+      'What remains: your pairings, settings, consent and e-mail address, and the unit’s own copy.',
     held: 'Held evidence is kept. Tick what you want to release and delete too.',
+    heldWaiting: 'Still waiting for its video. It won’t get it once its ride is deleted.',
     field: 'Type DELETE to confirm',
     confirm: 'Delete everything',
+    progress: 'Deleting your data',
     done: 'All data deleted',
     doneExceptHeld: 'All data deleted except held evidence',
   },

@@ -8,7 +8,7 @@ export const manual: Manual = {
 ## Gerät koppeln
 
 1. Schalte das Gerät ein und halte es nah an dein Handy.
-2. Öffne **Geräte** und starte die Kopplung.
+2. Öffne **Geräte** und tippe auf **Gerät koppeln**.
 3. Erlaube Bluetooth und tippe in der Liste auf dein Gerät.
 4. Wähle **Koppeln**, wenn dein Handy fragt.
 
@@ -19,6 +19,10 @@ Koppelst du dasselbe Gerät erneut, bleiben deine Fahrten erhalten.
 Tippe unter Fahrten auf **Sync**. Leeway weckt das Gerät per Bluetooth und verbindet sich mit seinem WLAN. Zuerst kommen alle Fahrten, dann die Videos: erst Stürze, dann die engsten Überholvorgänge.
 
 Bis zum Ende hat dein Handy vielleicht kein Internet. Lass Leeway so lange geöffnet. Du kannst jederzeit abbrechen, beim nächsten Mal geht es an derselben Stelle weiter.
+
+## Fahrten vom OpenBikeSensor
+
+Tippe unter **Geräte** auf **Aus Datei importieren** und wähle seine CSV-Dateien.
 
 ## Wofür die Berechtigungen sind
 
@@ -48,7 +52,7 @@ Eine ganze Fahrt wird nie als Video gespeichert. Ist der Speicher voll, übersch
 
 Als zu eng gilt ein Abstand unter dem Grenzwert. Bei den voreingestellten 150 cm sind 149 cm zu eng, 150 cm nicht.
 
-Unter **Geräte** kannst du 100 bis 200 cm einstellen. Schon synchronisierte Fahrten behalten ihren Grenzwert.
+Öffne dein Gerät unter **Geräte** und tippe auf **Grenzwert festlegen**. Möglich sind 100 bis 200 cm. Schon synchronisierte Fahrten behalten ihren Grenzwert.
 
 ## Fehlmessungen
 
@@ -61,17 +65,17 @@ Sensoren können falsch auslösen, etwa bei einem lauten Motorrad. Öffne das Er
     markdown: `
 ## Sichern
 
-Öffne das Ereignis und tippe auf **Als Beweis sichern**. Leeway behält eine eigene Kopie von Video und Messwerten, auch wenn du die Fahrt löschst oder das Gerät entfernst. Eine Sperre schützt den Beweis vor dem Löschen, bis du sie aufhebst.
+Öffne das Ereignis und tippe auf **Als Beweis sichern**. Leeway behält eine eigene Kopie von Video und Messwerten, auch wenn du die Fahrt löschst oder das Gerät entfernst. **Sperren** schützt den Beweis vor dem Löschen, bis du die Sperre aufhebst.
 
 ## Bericht ergänzen
 
-Trage Straße, Kennzeichen und Hergang ein, solange du dich gut erinnerst. Beschreibe möglichst die Person am Steuer: Verantwortlich ist, wer gefahren ist, nicht wem das Fahrzeug gehört.
+Tippe auf **Angaben ergänzen** und trage Straße, Kennzeichen und Hergang ein, solange du dich gut erinnerst. Beschreibe möglichst die Person am Steuer: Belangt wird, wer gefahren ist, nicht der Halter oder die Halterin.
 
 Dein Name und deine Anschrift sind freiwillig. Die beschuldigte Person kann sie in der Akte sehen.
 
 ## Anzeigen
 
-1. Tippe auf **Exportieren**. Teile die ZIP-Datei oder speichere Video und PDF in deinen Dateien.
+1. Tippe auf **Exportieren**. Wähle **Teilen** für eine ZIP-Datei oder **In Dateien sichern** für Video und PDF.
 2. Gib beides an die Polizei, die Bußgeldstelle oder deine Versicherung. Die meisten Bundesländer haben eine Onlinewache.
 3. Warte nicht lange. Verkehrsverstöße können binnen Monaten verjähren.
 
@@ -80,6 +84,10 @@ Verschicke die ZIP-Datei unverändert. Messenger und Schnittprogramme verändern
 Die Prüfsumme zeigt, dass die Videodatei unverändert ist. Der Sensor ist nicht amtlich geeicht. Ob dein Beweis verwertet wird, entscheidet die Behörde oder das Gericht. Leeway kann das nicht versprechen.
 
 > **Veröffentliche nie ein Video.** Es zeigt Gesichter und Kennzeichen anderer. Ins Netz gestellt, kann es gegen den Datenschutz verstoßen und ihre Rechte verletzen.
+
+## Wenn das Video beschädigt ist
+
+Leeway prüft das Video vor jedem Export und gibt kein verändertes aus. Nutze einen früheren Export. Hast du die Fahrt noch, kannst du auch deine Angaben notieren, den Beweis löschen und das Ereignis neu sichern.
 
 ## Vor einem Handywechsel
 
@@ -98,16 +106,17 @@ Fahrten, Strecken, Videos, Beweise und Angaben für Berichte verlassen dein Hand
 
 Das Teilen ist aus, bis du es einschaltest. Dann merkt Leeway Zahlen aus deinen Fahrten vor, auch aus schon gespeicherten: Überholvorgänge, solche unter 150 cm und Stürze, pro 100-m-Quadrat und Stunde.
 
-- Nahe Start, Ziel und Pausen ab 3 Minuten wird nichts geteilt. Leeway lässt dort ganze 1-km-Kacheln aus. Eine kurze Fahrt teilt deshalb nichts.
-- Gesendet wird, wenn du auf **Jetzt hochladen** tippst. Sonst warten die Zahlen mindestens 7 Tage, damit du noch ohne Upload löschen kannst.
+- Nahe Start, Ziel und Pausen ab 3 Minuten wird nichts geteilt. Leeway lässt dort ganze 1-km-Kacheln aus. Von einer kurzen Fahrt wird deshalb nichts geteilt.
+- Gesendet wird, wenn du auf **Jetzt hochladen** tippst. Sonst sendet Leeway einmal pro Woche, was seit 7 Tagen wartet. So kannst du noch ohne Upload löschen.
 - Ein Upload nennt weder dich noch dein Gerät oder eine Fahrt. Wer den Upload selbst sähe, könnte trotzdem ein Stück Strecke erkennen. Deshalb addiert der Server ihn zu seinen Summen und bewahrt keinen Upload auf.
+- Dein Handy merkt sich gesendete Quadrate 7 Tage lang, um jedes höchstens einmal pro Woche zu senden.
 - Gesendete Zahlen lassen sich nicht zurückholen, weil nichts sie mit dir verbindet.
 
 Schaltest du das Teilen aus, wird die Warteschlange geleert.
 
 ## Umfragen und Meldungen
 
-Deine E-Mail-Adresse wird nur gesendet, wenn du der Stadt in einer Umfrage erlaubst, dich zu kontaktieren. Die Meldung einer Gefahrenstelle verschickst du selbst, sie ist also nicht anonym.
+Deine E-Mail-Adresse wird nur gesendet, wenn du in einer Umfrage **Die Stadt darf mich kontaktieren** anhakst. Die Meldung einer Gefahrenstelle verschickst du selbst, sie ist also nicht anonym.
 
 ## Straßenkarte
 
@@ -116,13 +125,17 @@ Die Straßenkarte kommt von Google. Google erfährt dabei, welche Gegend du ansi
   },
   deletion: {
     title: 'Daten löschen',
-    summary: 'Eine Fahrt, alte Videos oder alles',
+    summary: 'Fahrten, Beweise, Videos oder alles',
     markdown: `
 ## Eine Fahrt
 
-**Fahrt löschen** entfernt Strecke, Ereignisse, Videos und noch nicht gesendete Zahlen. Gesicherte Beweise bleiben.
+**Fahrt löschen** entfernt Strecke, Ereignisse, Videos und noch nicht gesendete Zahlen. Gesicherte Beweise bleiben. Auch die Liste gesendeter Quadrate bleibt, bis ihre 7 Tage um sind oder du alles löschst.
 
-Das Gerät behält seine eigene Kopie. Leeway merkt sich nur die Nummer der Fahrt, damit sie beim Synchronisieren nicht zurückkommt. Willst du sie wiederhaben, öffne dein Gerät unter **Geräte** und importiere gelöschte Fahrten erneut.
+Das Gerät behält seine eigene Kopie. Leeway merkt sich die Nummer der Fahrt und ob sie geteilt wurde. So kommt sie beim Synchronisieren nicht zurück und wird nie doppelt geteilt. Willst du sie wiederhaben, öffne dein Gerät unter **Geräte** und tippe auf **Gelöschte Fahrten erneut importieren**.
+
+## Ein Beweis
+
+Öffne ihn unter **Beweise** und tippe auf **Löschen**. Hebe vorher seine Sperre auf.
 
 ## Alte Videos
 
@@ -130,16 +143,16 @@ Das Gerät behält seine eigene Kopie. Leeway merkt sich nur die Nummer der Fahr
 
 ## Alles
 
-**Alle Daten ohne Upload löschen** in den Optionen stoppt jeden Sync und Upload. Es löscht Fahrten, Videos, Beweise, Angaben für Berichte, Umfrageantworten und Warteschlangen und sendet nichts.
+**Alle Daten ohne Upload löschen** in den Optionen stoppt jeden Sync und Upload. Es löscht Fahrten, Videos, Beweise, Angaben für Berichte, Umfrageantworten, Warteschlangen und die Liste gesendeter Quadrate. Gesendet wird nichts.
 
 Das bleibt:
 
 - Gesperrte Beweise, sofern du sie nicht entsperrst.
-- Deine Kopplungen, Einstellungen und Einwilligungen.
-- Die Kopie deiner Fahrten auf dem Gerät.
+- Deine Kopplungen, Einstellungen, Einwilligungen und E-Mail-Adresse.
+- Die Kopie deiner Fahrten auf dem Gerät und ihre Nummern auf dem Handy.
 - Exportierte Dateien und schon gesendete Zahlen.
 
-Entfernst du ein Gerät, wird sein WLAN-Passwort gelöscht. Deine Fahrten bleiben.
+**Entfernen** löscht das WLAN-Passwort eines Geräts. Deine Fahrten bleiben.
 `,
   },
   troubleshooting: {
@@ -158,9 +171,9 @@ Prüfe auf dem iPhone außerdem, ob in den Einstellungen **Lokales Netzwerk** f�
 
 ## Ein anderes Gerät antwortet
 
-Dein Handy ist im WLAN eines anderen Geräts. Schalte es aus und synchronisiere erneut.
+Dein Handy ist im WLAN eines anderen Geräts. Schalte dieses Gerät aus und synchronisiere erneut.
 
-## Ein Video ist fehlgeschlagen
+## Ein Video kam nicht an
 
 Geh näher ans Gerät und versuch es noch einmal. Die Übertragung macht an derselben Stelle weiter. Ein überschriebenes Video lässt sich nicht retten, die Messung kannst du aber weiterhin als Beweis sichern.
 

@@ -1,9 +1,10 @@
 import type { KeyValueStore } from '../../platform';
 
-export type DeletionStep = 'allRows' | 'rideRemains' | 'removedClipFiles';
+/** `remains` are the files and database bytes of rows that are already deleted. */
+type DeletionStep = 'allData' | 'remains';
 
 /** Records the steps that have begun, so that the next launch can finish them after a kill. */
-export interface DeletionJournal {
+interface DeletionJournal {
   beginStep(step: DeletionStep): Promise<void>;
   endStep(step: DeletionStep): Promise<void>;
   isPending(step: DeletionStep): Promise<boolean>;

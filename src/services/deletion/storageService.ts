@@ -1,14 +1,14 @@
 import {
-  listRemovedClipPaths,
+  listRemovableClips,
   markClipsRemoved,
   sumRemovableClips,
+  type ClipFile,
   type ClipTotals,
 } from '../../database/clipStorage';
 import { DAY_MS } from '../../domain/instant';
-import { createEventLoopYielder } from '../../lib/timers';
 import type { EvidenceService } from '../evidence/evidenceService';
 import type { ServiceContext } from '../serviceContext';
-import { createDeletionJournal } from './deletionJournal';
+import { removePaths, type ProgressListener } from './removePaths';
 
 /** The ages that "Free up space" offers; null stands for every clip. */
 const MIN_AGES_DAYS = [90, 30, null];
@@ -28,16 +28,15 @@ export interface StorageUsage {
 export interface StorageService {
   getUsage(): Promise<StorageUsage>;
   /** Removes the files of ride clips. Evidence has its own copies and is not affected. */
-  removeClips(minAgeDays: number | null): Promise<void>;
+  removeClips(minAgeDays: number | null, onProgress?: ProgressListener): Promise<void>;
+  /** Runs at launch. Marks the clips whose files a killed `removeClips` had removed. */
   finishInterruptedRemoval(): Promise<void>;
 }
 
 export function createStorageService(
-  { platform: { files, preferences, clock }, database, changes }: ServiceContext,
+  { platform: { files, clock }, database, changes }: ServiceContext,
   { evidence }: { evidence: EvidenceService },
 ): StorageService {
-  const journal = createDeletionJournal(preferences);
-
   function getCutoff(minAgeDays: number | null): number {
     return minAgeDays === null ? Number.MAX_SAFE_INTEGER : clock.now() - minAgeDays * DAY_MS;
   }
@@ -57,29 +56,35 @@ export function createStorageService(
     };
   }
 
-  async function removeFilesOfRemovedClips(): Promise<void> {
-    const yieldToEventLoop = createEventLoopYielder();
-    for (const path of await listRemovedClipPaths(database)) {
-      await files.remove(path);
-      await yieldToEventLoop();
+  /** Files are removed in the order of `clips`, so the first one that exists ends the search. */
+  async function markClipsWithoutFile(clips: ClipFile[]): Promise<void> {
+    const clipIds: string[] = [];
+    for (const { id, localUri } of clips) {
+      if ((await files.getSize(localUri)) !== null) {
+        break;
+      }
+      clipIds.push(id);
     }
-    await journal.endStep('removedClipFiles');
+    await markClipsRemoved(database, clipIds);
   }
 
-  async function removeClips(minAgeDays: number | null): Promise<void> {
-    await journal.beginStep('removedClipFiles');
-    await markClipsRemoved(database, getCutoff(minAgeDays));
+  /** Writes nothing before the files are gone, so that it works on a full disk. */
+  async function removeClips(
+    minAgeDays: number | null,
+    onProgress?: ProgressListener,
+  ): Promise<void> {
+    const clips = await listRemovableClips(database, getCutoff(minAgeDays));
+    const paths = clips.map((clip) => clip.localUri);
     try {
-      await removeFilesOfRemovedClips();
+      await removePaths(files, paths, onProgress);
     } finally {
+      await markClipsWithoutFile(clips);
       changes.notify('clips');
     }
   }
 
   async function finishInterruptedRemoval(): Promise<void> {
-    if (await journal.isPending('removedClipFiles')) {
-      await removeFilesOfRemovedClips();
-    }
+    await markClipsWithoutFile(await listRemovableClips(database, getCutoff(null)));
   }
 
   return { getUsage, removeClips, finishInterruptedRemoval };

@@ -1,5 +1,4 @@
 import * as packageTable from '../../database/evidencePackages';
-import { deleteReporter, findReporter } from '../../database/reporter';
 import type { EvidencePackage, ExportDestination } from '../../domain/evidence';
 import { EMPTY_REPORT_DETAILS, type ReportDetails } from '../../domain/reportDetails';
 import type { Language } from '../../domain/types';
@@ -24,7 +23,7 @@ export interface EvidenceService {
   /** Null when the event has not been saved. */
   findPackageOfEvent(eventId: string): Promise<EvidencePackage | null>;
   getReport(packageId: string): Promise<Report>;
-  /** The package's details, or empty ones with the name and address of the last report. */
+  /** The package's details, or empty ones with the name and address of the newest report. */
   getInitialDetails(packageId: string): Promise<ReportDetails>;
   getStorageBytes(): Promise<number>;
   /** Returns the existing package when the event has been saved before. */
@@ -41,10 +40,9 @@ export interface EvidenceService {
   /** Gives each waiting package its clip if that clip is ready. Rejects when a copy fails. */
   attachReadyClips(): Promise<void>;
   countWaitingPackages(rideId: string): Promise<number>;
-  /** Rejects with `evidenceHeld`. */
-  deletePackage(packageId: string): Promise<void>;
-  /** Deletes rows, report details and files of every package that is not held. */
-  deleteUnheldPackages(): Promise<void>;
+  /** For `DeletionService`, which also erases the row's remains. Rejects with `evidenceHeld`. */
+  removePackage(packageId: string): Promise<void>;
+  removeUnheldPackages(): Promise<void>;
 }
 
 export function createEvidenceService(context: ServiceContext): EvidenceService {
@@ -127,27 +125,19 @@ export function createEvidenceService(context: ServiceContext): EvidenceService 
     await platform.files.remove(EXPORTS_DIRECTORY);
   }
 
-  async function finishDeletion(): Promise<void> {
-    try {
-      await removeLeftoverFiles();
-      await database.eraseDeletedData();
-    } finally {
-      changes.notify('evidence');
-    }
-  }
-
-  async function deletePackage(packageId: string): Promise<void> {
+  async function removePackage(packageId: string): Promise<void> {
     await writer.getPackage(packageId);
     if (!(await packageTable.deleteUnheldPackage(database, packageId))) {
       throw new LeewayError('evidenceHeld', `The package with packageId ${packageId} is held`);
     }
-    await finishDeletion();
+    changes.notify('evidence');
+    await removeLeftoverFiles();
   }
 
-  async function deleteUnheldPackages(): Promise<void> {
+  async function removeUnheldPackages(): Promise<void> {
     await packageTable.deleteUnheldPackages(database);
-    await deleteReporter(database);
-    await finishDeletion();
+    changes.notify('evidence');
+    await removeLeftoverFiles();
   }
 
   return {
@@ -169,7 +159,9 @@ export function createEvidenceService(context: ServiceContext): EvidenceService 
     getReport: async (packageId) => readReport(context, await writer.getPackage(packageId)),
     async getInitialDetails(packageId) {
       const { details } = await writer.getPackage(packageId);
-      return details ?? { ...EMPTY_REPORT_DETAILS, ...(await findReporter(database)) };
+      return (
+        details ?? { ...EMPTY_REPORT_DETAILS, ...(await packageTable.findLatestReporter(database)) }
+      );
     },
     getStorageBytes: () => measureStorageBytes(context),
     saveEvent: (eventId) => runTask((signal) => writer.createPackage(eventId, signal)),
@@ -184,7 +176,7 @@ export function createEvidenceService(context: ServiceContext): EvidenceService 
     exportPackage,
     attachReadyClips: () => runTask(attachReadyClips),
     countWaitingPackages: (rideId) => packageTable.countWaitingPackages(database, rideId),
-    deletePackage: (packageId) => enqueue(() => deletePackage(packageId)),
-    deleteUnheldPackages: () => enqueue(deleteUnheldPackages),
+    removePackage: (packageId) => enqueue(() => removePackage(packageId)),
+    removeUnheldPackages: () => enqueue(removeUnheldPackages),
   };
 }

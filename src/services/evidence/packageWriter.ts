@@ -1,6 +1,5 @@
 import { updateClipStatus } from '../../database/clips';
 import { findPackage, findPackageOfEvent, upsertPackage } from '../../database/evidencePackages';
-import { replaceReporter } from '../../database/reporter';
 import type { EvidencePackage, PackageDraft } from '../../domain/evidence';
 import { reportDetailsSchema, type ReportDetails } from '../../domain/reportDetails';
 import type { Language } from '../../domain/types';
@@ -90,24 +89,22 @@ export function createPackageWriter(context: ServiceContext): PackageWriter {
     return commitChange(packageId, () => storeWithClip(current, signal));
   }
 
-  async function updateDetails(packageId: string, input: ReportDetails): Promise<void> {
-    const details = reportDetailsSchema.parse(input);
-    const draft = { ...(await getPackage(packageId)), details };
-    await commitChange(packageId, async () => {
-      const printed = await printReport(context, draft);
-      await database.runTransaction(async (transaction) => {
-        await upsertPackage(transaction, printed);
-        await replaceReporter(transaction, details);
-      });
-    });
-  }
-
-  async function setReportLanguage(packageId: string, reportLanguage: Language): Promise<void> {
-    const draft = { ...(await getPackage(packageId)), reportLanguage };
+  async function rebuildReport(
+    packageId: string,
+    change: Partial<Pick<PackageDraft, 'details' | 'reportLanguage'>>,
+  ): Promise<void> {
+    const draft = { ...(await getPackage(packageId)), ...change };
     await commitChange(packageId, async () => {
       await upsertPackage(database, await printReport(context, draft));
     });
   }
 
-  return { getPackage, createPackage, attachClip, updateDetails, setReportLanguage };
+  return {
+    getPackage,
+    createPackage,
+    attachClip,
+    updateDetails: (packageId, input) =>
+      rebuildReport(packageId, { details: reportDetailsSchema.parse(input) }),
+    setReportLanguage: (packageId, reportLanguage) => rebuildReport(packageId, { reportLanguage }),
+  };
 }

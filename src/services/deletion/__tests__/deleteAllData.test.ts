@@ -4,7 +4,13 @@ import { attachFakeBackend, TEST_SURVEY } from '../../../../test/fakeBackend';
 import { attachSimulatedUnit, pairSimulatedUnit } from '../../../../test/simulatedUnit';
 import { waitUntil } from '../../../../test/waitUntil';
 import { EMPTY_REPORT_DETAILS } from '../../../domain/reportDetails';
-import { countRows, killAndRelaunch, listFiles, seedIncident } from './deletionFixtures';
+import {
+  countRows,
+  killAndRelaunch,
+  listFiles,
+  rejectWhileClipsExist,
+  seedIncident,
+} from './deletionFixtures';
 
 /** A phone with a ride, exported evidence, a survey draft and an upload that awaits its retry. */
 async function createFilledApp() {
@@ -63,7 +69,7 @@ it('keeps a held package exportable', async () => {
   const app = await createFilledApp();
   await app.evidence.setHeld(app.packageId, true);
   await app.deletion.deleteAllData();
-  expect(await app.evidence.exportPackage(app.packageId, 'directory')).toBe(true);
+  expect(await app.evidence.exportPackage(app.packageId, 'files')).toBe(true);
 });
 
 it('deletes a held package that the rider released', async () => {
@@ -71,6 +77,21 @@ it('deletes a held package that the rider released', async () => {
   await app.evidence.setHeld(app.packageId, true);
   await app.deletion.deleteAllData([app.packageId]);
   expect(await app.evidence.listPackages()).toEqual([]);
+});
+
+it('reports progress that rises to 1', async () => {
+  const app = await createFilledApp();
+  await seedIncident(app, { id: 'second-ride' });
+  const onProgress = jest.fn();
+  await app.deletion.deleteAllData([], onProgress);
+  expect(onProgress.mock.calls.flat()).toEqual([0.3, 0.6, 0.9, 1]);
+});
+
+it('deletes the rides on a disk that the clips have filled', async () => {
+  const app = await createFilledApp();
+  rejectWhileClipsExist(app, app.database, 'runTransaction');
+  await app.deletion.deleteAllData();
+  expect(await countRows(app, 'rides')).toBe(0);
 });
 
 it('aborts a running upload', async () => {
@@ -107,10 +128,10 @@ describe('during a sync', () => {
 });
 
 describe.each([
-  ['before any row is deleted', (app) => ({ object: app.database, method: 'runTransaction' })],
+  ['before the rides are deleted', (app) => ({ object: app.database, method: 'runTransaction' })],
   [
     'before evidence is deleted',
-    (app) => ({ object: app.evidence, method: 'deleteUnheldPackages' }),
+    (app) => ({ object: app.evidence, method: 'removeUnheldPackages' }),
   ],
   ['before the cache is cleared', (app) => ({ object: app.platform.files, method: 'clearCache' })],
 ])('after a kill %s', (_name, getKillPoint) => {

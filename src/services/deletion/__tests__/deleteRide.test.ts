@@ -1,5 +1,6 @@
 import { createTestServices } from '../../../../test/createTestServices';
 import { CLIP_BYTES } from '../../../../test/rideFixtures';
+import { pairSimulatedUnit } from '../../../../test/simulatedUnit';
 import { countPendingSegments } from '../../../database/segments';
 import { setUpSync } from '../../sync/__tests__/syncHarness';
 import { countRows, killAndRelaunch, listFiles, seedIncident } from './deletionFixtures';
@@ -60,6 +61,14 @@ describe('with a unit that keeps its copy', () => {
 
   it('does not import the ride again', async () => {
     const app = await syncAndDeleteOneRide();
+    await app.runSync();
+    expect(await countRows(app, 'rides')).toBe(1);
+  });
+
+  it('does not import the ride again after Forget and a new pairing', async () => {
+    const app = await syncAndDeleteOneRide();
+    await app.devices.forgetDevice(app.deviceId);
+    await pairSimulatedUnit(app, app.simulator);
     await app.runSync();
     expect(await countRows(app, 'rides')).toBe(1);
   });

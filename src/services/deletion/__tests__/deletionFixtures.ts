@@ -19,6 +19,15 @@ export function listFiles({ platform }, directory) {
   return [...platform.files.contents.keys()].filter((path) => path.startsWith(directory));
 }
 
+/** Makes the write `object[method]` fail as on a full disk, until the clip files are removed. */
+export function rejectWhileClipsExist(services, object, method) {
+  const original = object[method];
+  object[method] = (...parameters) =>
+    listFiles(services, 'clips/').length > 0
+      ? Promise.reject(new Error('database or disk is full'))
+      : original(...parameters);
+}
+
 /** Resolves when `object[method]` is next called. That call never returns. */
 function suspendAt(object, method) {
   const original = object[method];

@@ -7,6 +7,7 @@ import { createTestPlatform } from '../../../../test/createTestPlatform';
 import { createTestServices } from '../../../../test/createTestServices';
 import { openFileDatabase } from '../../../../test/fileDatabase';
 import { buildUnitRide, UNIT_ORIGIN } from '../../../../test/rideFixtures';
+import { killAndRelaunch } from './deletionFixtures';
 
 const LONGITUDE = 12.43219;
 
@@ -45,7 +46,16 @@ async function createFileBackedApp() {
     );
   }
 
-  return { ...services, rideId: rideIds[1], findLongitude };
+  return { ...services, connection, rideId: rideIds[1], findLongitude };
+}
+
+/** The package then holds the only copy of `LONGITUDE`. */
+async function createAppWithPackageOfDeletedRide() {
+  const app = await createFileBackedApp();
+  const { events } = await app.rides.getRideDetail(app.rideId);
+  const { id: packageId } = await app.evidence.saveEvent(events[0].id);
+  await app.deletion.deleteRide(app.rideId);
+  return { ...app, packageId };
 }
 
 it('finds the coordinates of a stored ride in the WAL', async () => {
@@ -65,4 +75,41 @@ it('leaves no coordinate in the database file or its WAL after Delete all', asyn
   await app.evidence.saveEvent(events[0].id);
   await app.deletion.deleteAllData();
   expect(app.findLongitude()).toEqual([]);
+});
+
+describe('deleting a package', () => {
+  it('leaves no coordinate in the database file or its WAL', async () => {
+    const app = await createAppWithPackageOfDeletedRide();
+    await app.deletion.deletePackage(app.packageId);
+    expect(app.findLongitude()).toEqual([]);
+  });
+
+  it('erases the coordinates at the next launch after a kill', async () => {
+    const app = await createAppWithPackageOfDeletedRide();
+    const killPoint = { object: app.platform.files, method: 'clearCache' };
+    await killAndRelaunch(app, killPoint, () => app.deletion.deletePackage(app.packageId));
+    expect(app.findLongitude()).toEqual([]);
+  });
+});
+
+describe('when the disk is too full for VACUUM', () => {
+  async function deleteRideWithoutVacuum() {
+    const app = await createFileBackedApp();
+    const { execAsync } = app.connection;
+    app.connection.execAsync = (sql) =>
+      sql === 'VACUUM' ? Promise.reject(new Error('database or disk is full')) : execAsync(sql);
+    await app.deletion.deleteRide(app.rideId);
+    app.connection.execAsync = jest.fn(execAsync);
+    return app;
+  }
+
+  it('deletes the ride and empties the WAL', async () => {
+    expect((await deleteRideWithoutVacuum()).findLongitude()).toEqual([]);
+  });
+
+  it('runs VACUUM at the next launch', async () => {
+    const app = await deleteRideWithoutVacuum();
+    await createTestServices(app.platform);
+    expect(app.connection.execAsync).toHaveBeenCalledWith('VACUUM');
+  });
 });

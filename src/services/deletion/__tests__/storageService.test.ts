@@ -2,7 +2,12 @@ import { createTestServices } from '../../../../test/createTestServices';
 import { CLIP_BYTES, completeClips, RIDE_START } from '../../../../test/rideFixtures';
 import { DAY_MS } from '../../../domain/instant';
 import { setUpSync } from '../../sync/__tests__/syncHarness';
-import { killAndRelaunch, listFiles, seedIncident } from './deletionFixtures';
+import {
+  killAndRelaunch,
+  listFiles,
+  rejectWhileClipsExist,
+  seedIncident,
+} from './deletionFixtures';
 
 async function createAppWithOldAndNewClip() {
   const services = await createTestServices();
@@ -10,6 +15,11 @@ async function createAppWithOldAndNewClip() {
   const old = await seedIncident(services, { id: 'old', startedAt: RIDE_START - 40 * DAY_MS });
   const recent = await seedIncident(services, { id: 'recent' });
   return { ...services, old, recent };
+}
+
+async function listClipStatuses({ database }) {
+  const clips = await database.selectAll('SELECT status FROM clips ORDER BY rowid');
+  return clips.map((clip) => clip.status);
 }
 
 it('counts the clips of each age', async () => {
@@ -45,11 +55,19 @@ it('keeps a clip that a package has not copied yet', async () => {
   expect(listFiles(services, 'clips/')).toHaveLength(1);
 });
 
-it('removes the files at the next launch after a kill', async () => {
+it('marks the clips whose files are gone at the next launch after a kill', async () => {
   const app = await createAppWithOldAndNewClip();
-  const killPoint = { object: app.platform.files, method: 'remove' };
-  const relaunched = await killAndRelaunch(app, killPoint, () => app.storage.removeClips(null));
-  expect(listFiles(relaunched, 'clips/')).toEqual([]);
+  const killPoint = { object: app.database, method: 'run' };
+  const relaunched = await killAndRelaunch(app, killPoint, () => app.storage.removeClips(30));
+  expect(await listClipStatuses(relaunched)).toEqual(['removed', 'ready']);
+});
+
+it('works on a disk that is too full for any write', async () => {
+  const app = await createAppWithOldAndNewClip();
+  rejectWhileClipsExist(app, app.database, 'run');
+  rejectWhileClipsExist(app, app.platform.preferences, 'set');
+  await app.storage.removeClips(null);
+  expect(await listClipStatuses(app)).toEqual(['removed', 'removed']);
 });
 
 it('does not download removed clips at the next sync', async () => {
