@@ -42,14 +42,16 @@ export async function downloadRemainingBytes(
         `totalBytes must be ${clip.sizeBytes}, received ${chunk.totalBytes}`,
       );
     }
+    offset += chunk.bytes.length;
+    // The next range transfers during the query and the write. Only one is in flight, which bounds
+    // the cost of a drop.
+    const nextChunk = fetchRange(offset);
+    // Its rejection is handled by an await below, which a failed write does not reach.
+    nextChunk.catch(() => undefined);
     if (!(await hasClip(database, clip.id))) {
+      await nextChunk;
       throw new LeewayError('notFound', `Clip ${clip.id} was deleted during its download`);
     }
-    offset += chunk.bytes.length;
-    // The next range transfers during the write. Only one is in flight, which bounds a drop's cost.
-    const nextChunk = fetchRange(offset);
-    // Its rejection is handled by the await below, which a failed write does not reach.
-    nextChunk.catch(() => undefined);
     await platform.files.append(getPartialPath(clip), chunk.bytes);
     chunk = await nextChunk;
   }
