@@ -62,7 +62,7 @@ function calculateDashLength({ southWest, northEast }: MapBounds): number {
     : ANDROID_DASH_LENGTH_PX;
 }
 
-/** Beyond the limit, ordinary overtakes are left out, and then the last of the close ones. */
+/** Beyond the limit, ordinary overtakes are left out, and then the close ones that come last. */
 function limitMarkers(markers: MapMarker[]): MapMarker[] {
   if (markers.length <= MAX_MARKER_COUNT) {
     return markers;

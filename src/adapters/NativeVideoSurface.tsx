@@ -1,6 +1,6 @@
 import { useEventListener } from 'expo';
 import { useVideoPlayer, VideoView, type VideoPlayer } from 'expo-video';
-import { useEffect, useImperativeHandle, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { VideoSurfaceProps } from '../platform';
@@ -40,21 +40,31 @@ export function NativeVideoSurface({
   onError,
 }: VideoSurfaceProps): ReactElement {
   const player = useVideoPlayer(uri, (newPlayer) => configurePlayer(newPlayer, initialPositionS));
+  /** After a seek, iOS reports the old position until the seek completes. */
+  const isSeekPendingRef = useRef(false);
 
   useImperativeHandle(ref, () => ({
     seekTo(positionS) {
+      isSeekPendingRef.current = true;
       seekPlayer(player, positionS);
       onPositionChange(positionS);
     },
   }));
 
+  const reportPosition = useEffectEvent(() => onPositionChange(player.currentTime));
   useEffect(() => {
+    const isPausing = player.playing && !isPlaying;
     applyPlaybackState(player, isPlaying, playbackRate);
+    // The last time update is up to three frames old, and frame steps start from the position.
+    if (isPausing && !isSeekPendingRef.current) {
+      reportPosition();
+    }
   }, [player, isPlaying, playbackRate]);
 
   useEventListener(player, 'timeUpdate', ({ currentTime }) => {
     // Android's timer also runs while the player is paused or loading.
     if (player.playing) {
+      isSeekPendingRef.current = false;
       onPositionChange(currentTime);
     }
   });

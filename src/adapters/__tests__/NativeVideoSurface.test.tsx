@@ -67,6 +67,25 @@ it.each([
   expect(onPositionChange.mock.calls).toEqual(expectedCalls);
 });
 
+it('reports the exact position on pause', () => {
+  const { player, onPositionChange, updateProps } = renderSurface({ isPlaying: true });
+  player.currentTime = 7.07;
+
+  updateProps({ isPlaying: false });
+
+  expect(onPositionChange).toHaveBeenLastCalledWith(7.07);
+});
+
+it('keeps the target of a seek that pauses playback', () => {
+  const { ref, player, onPositionChange, updateProps } = renderSurface({ isPlaying: true });
+  ref.current.seekTo(9);
+  player.currentTime = 7.07;
+
+  updateProps({ isPlaying: false });
+
+  expect(onPositionChange).toHaveBeenLastCalledWith(9);
+});
+
 it('reports the end of the clip', () => {
   const { player, onEnded } = renderSurface();
 
