@@ -3,10 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Device } from '../../domain/types';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { useToasts } from '../../hooks/useToasts';
 import { useCopyWifiPassword, useWifiPassword } from '../../hooks/useWifiPassword';
 import { ErrorNotice } from '../ErrorNotice';
-import { Button, Column, ListGroup, ListItem } from '../ui';
+import { Button, Column, ListGroup, ListItem, Row } from '../ui';
 
 const PASSWORD_MASK = '••••••••••';
 
@@ -27,6 +28,14 @@ export function WifiCredentialsCard({
   const { password, error, show, hide } = useWifiPassword(device.id);
   const copyPassword = useCopyWifiPassword(device.id);
   const isVisible = password !== undefined;
+  const isNarrow = useIsNarrow();
+  const visibilityButton = (
+    <Button
+      label={isVisible ? t('devices.wifi.hide') : t('devices.wifi.show')}
+      variant="text"
+      onPress={isVisible ? hide : show}
+    />
+  );
 
   function handleCopy(): void {
     copyPassword.mutate(undefined, { onSuccess: () => showSuccess(t('devices.wifi.copied')) });
@@ -40,14 +49,10 @@ export function WifiCredentialsCard({
           icon="key-outline"
           title={password ?? PASSWORD_MASK}
           subtitle={t('devices.wifi.password')}
-          trailing={
-            <Button
-              label={isVisible ? t('devices.wifi.hide') : t('devices.wifi.show')}
-              variant="text"
-              onPress={isVisible ? hide : show}
-            />
-          }
-        />
+          trailing={isNarrow ? null : visibilityButton}
+        >
+          {isNarrow && <Row>{visibilityButton}</Row>}
+        </ListItem>
         {(copyable || isVisible) && (
           <ListItem
             icon="copy-outline"

@@ -27,5 +27,5 @@ export function describeMissingItems(summary: SyncSummary, t: TFunction): string
       const items = describeItems(summary, outcome, t);
       return items === null ? [] : t(`sync.result.${outcome}`, { items });
     })
-    .join(' · ');
+    .join('\u00a0· ');
 }
