@@ -94,7 +94,7 @@ export const scenes: Scene[] = [
   {
     name: 'incomplete rides',
     async run(session) {
-      const { simulator, capture, captureScrolled } = session;
+      const { t, simulator, capture, captureScrolled } = session;
       const variants = [toUnsetClockRide, toRideWithoutPositions, toRideWithGap];
       const rides = simulator.rides
         .slice(-1)
@@ -108,8 +108,13 @@ export const scenes: Scene[] = [
       await pairUnit(session);
       await syncRides(session);
       await captureScrolled('list-incomplete');
-      for (const [index, name] of ['no-date', 'no-route', 'gap'].entries()) {
-        await openRide(session, index);
+      const cardLabels = {
+        'no-date': new RegExp(`^${t('common.dateUnknown')}`),
+        'no-route': /, 0[.,]0\skm/,
+        gap: new RegExp(`, ${t('rides.closeOvertakeCount', { count: 0 })}`),
+      };
+      for (const [name, label] of Object.entries(cardLabels)) {
+        await press(session, label);
         await capture(`detail-${name}`);
         await goBack(session);
       }

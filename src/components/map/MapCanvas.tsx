@@ -25,6 +25,8 @@ import { useMapCamera } from './useMapCamera';
 
 const ZOOM_STEP = 2;
 const BUTTON_COLUMN_WIDTH = sizes.touchTarget + spacing.xxs;
+/** Zoom in, zoom out and reset. */
+const BUTTON_COLUMN_HEIGHT = 3 * sizes.touchTarget;
 /** Leaves room for a label above the topmost marker, for the buttons and for the scale bar. */
 const FIT_INSETS = {
   top: BUTTON_COLUMN_WIDTH,
@@ -46,7 +48,12 @@ export interface MapCanvasProps extends MapContent {
 function listControlBoxes({ width, height }: Viewport): Box[] {
   return [
     { left: 0, top: 0, width: sizes.touchTarget, height: sizes.touchTarget },
-    { left: width - BUTTON_COLUMN_WIDTH, top: 0, width: BUTTON_COLUMN_WIDTH, height },
+    {
+      left: width - BUTTON_COLUMN_WIDTH,
+      top: 0,
+      width: BUTTON_COLUMN_WIDTH,
+      height: BUTTON_COLUMN_HEIGHT,
+    },
     { left: 0, top: height - sizes.touchTarget, width, height: sizes.touchTarget },
   ];
 }
