@@ -1,7 +1,5 @@
 import { Client, DatabaseError, Pool, type QueryConfig, type QueryResultRow } from 'pg';
 
-/** Uploads mostly wait for their commit, and concurrent commits share one flush to disk. */
-const MAX_CONNECTION_COUNT = 20;
 const CONNECTION_TIMEOUT_MS = 5_000;
 const STATEMENT_TIMEOUT_MS = 8_000;
 /** Enforced by the client, for a PostgreSQL server that has stopped responding. */
@@ -59,7 +57,6 @@ function createDatabase(connection: Pool | Client): Database {
 export function createPool(databaseUrl: string): Database {
   const pool = new Pool({
     connectionString: databaseUrl,
-    max: MAX_CONNECTION_COUNT,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     statement_timeout: STATEMENT_TIMEOUT_MS,
     query_timeout: QUERY_TIMEOUT_MS,
