@@ -93,7 +93,7 @@ export const scenes: Scene[] = [
       await press(session, t('settings.deleteAll.action'));
       await captureScrolled('delete-all');
       await typeText(session, t('settings.deleteAll.field'), 'DELETE');
-      await session.setSwitches({ database: 'pending', databaseStatementFilter: 'DELETE FROM' });
+      await session.setSwitches({ database: 'pending', databaseStatementFilter: 'FROM rides' });
       await press(session, t('settings.deleteAll.confirm'));
       await capture('delete-all-in-progress');
       await session.setSwitches({ database: 'working' });

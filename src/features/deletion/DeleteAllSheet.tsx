@@ -23,11 +23,18 @@ export function DeleteAllSheet({
   const heldPackages = useHeldEvidencePackages().data ?? [];
   const [releasedIds, setReleasedIds] = useState<string[]>([]);
   const [isConfirmed, setIsConfirmed] = useState(false);
+  // The sheet keeps its content, and so its height, while it slides out.
+  const isProgressShown = deleteAllData.isPending || (deleteAllData.isSuccess && !isOpen);
 
   function closeSheet(): void {
     setReleasedIds([]);
     setIsConfirmed(false);
     onClose();
+  }
+
+  function handleCancel(): void {
+    deleteAllData.reset();
+    closeSheet();
   }
 
   function handleConfirm(): void {
@@ -45,7 +52,7 @@ export function DeleteAllSheet({
   return (
     <ConfirmationSheet
       isOpen={isOpen}
-      onClose={closeSheet}
+      onClose={handleCancel}
       title={t('settings.deleteAll.title')}
       message={t('settings.deleteAll.message')}
       confirmLabel={t('settings.deleteAll.confirm')}
@@ -53,7 +60,7 @@ export function DeleteAllSheet({
       isBusy={deleteAllData.isPending}
       onConfirm={handleConfirm}
     >
-      {deleteAllData.isPending ? (
+      {isProgressShown ? (
         <LabeledProgress
           label={t('settings.deleteAll.progress')}
           progress={deleteAllData.progress}

@@ -1,7 +1,8 @@
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Column, FormScrollView, Typography, type FormScrollViewHandle } from '../../components/ui';
+import { useIsNarrow } from '../../hooks/useIsNarrow';
 import { colors, radii, spacing } from '../../theme';
 
 interface WelcomePageProps {
@@ -13,8 +14,6 @@ interface WelcomePageProps {
   hasError?: boolean;
 }
 
-/** Below this window width the display size would break a title over three lines. */
-const DISPLAY_TITLE_MIN_WIDTH = 360;
 const ILLUSTRATION_MIN_HEIGHT = 96;
 
 export function WelcomePage({
@@ -24,7 +23,7 @@ export function WelcomePage({
   children,
   hasError = false,
 }: WelcomePageProps): ReactElement {
-  const { width } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   const scrollRef = useRef<FormScrollViewHandle>(null);
 
   useEffect(() => {
@@ -39,11 +38,7 @@ export function WelcomePage({
         <View style={StyleSheet.absoluteFill}>{illustration}</View>
       </View>
       <Column gap="sm">
-        <Typography
-          variant={width < DISPLAY_TITLE_MIN_WIDTH ? 'title' : 'display'}
-          color="white"
-          role="heading"
-        >
+        <Typography variant={isNarrow ? 'title' : 'display'} color="white" role="heading">
           {title}
         </Typography>
         <Typography color="primaryOnNavy">{message}</Typography>

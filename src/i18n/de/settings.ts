@@ -88,7 +88,7 @@ export const settings: Translation<typeof english> = {
     next: 'Nächstes Kapitel',
   },
   privacyNotice: {
-    title: 'Datenschutzhinweise',
+    title: 'Hinweise zum Datenschutz',
     operator: 'Verantwortlich für deine Daten',
     noOperator:
       'Diese Version von Leeway nennt keinen Betreiber. Wende dich mit Fragen zu deinen Daten an die Stelle, von der du die App hast.',

@@ -23,5 +23,5 @@ export const welcome: Translation<typeof english> = {
   next: 'Weiter',
   pair: 'Gerät koppeln',
   skipPairing: 'Später koppeln',
-  privacyNotice: 'Datenschutzhinweise lesen',
+  privacyNotice: 'Mehr zum Datenschutz lesen',
 };
