@@ -21,13 +21,14 @@ export const emailSchema = z.email().max(254);
 
 /** An earlier hour comes from a recorder whose clock was never set. ISO times sort as strings. */
 const EARLIEST_DATE = '2010-01-01';
+const HOUR_MS = 60 * 60 * 1000;
 
 const hourBucketSchema = z.iso
   .datetime({ abort: true, error: 'must be an ISO 8601 time in UTC' })
   .regex(/T\d\d:00:00(\.0{1,9})?Z$/, 'must be a whole hour')
   .refine((hourBucket) => hourBucket >= EARLIEST_DATE, `must not lie before ${EARLIEST_DATE}`);
 
-/** Every rule of a segment except the one that needs a clock; see `createSegmentSchema`. */
+/** Every rule of a segment except the one that needs a clock; see `createSegmentListSchema`. */
 const segmentSchema = z
   .strictObject({
     cellId: z
@@ -50,21 +51,21 @@ const segmentSchema = z
 
 export type Segment = z.infer<typeof segmentSchema>;
 
-function isFutureHour(hourBucket: string, now: number): boolean {
-  return Date.parse(hourBucket) > now;
-}
-
-/** `segmentSchema` plus the future-hour rule. `getNow` returns epoch milliseconds. */
-export function createSegmentSchema(getNow: () => number): z.ZodType<Segment, Segment> {
-  return segmentSchema.refine(({ hourBucket }) => !isFutureHour(hourBucket, getNow()), {
-    path: ['hourBucket'],
-    error: 'must not lie in the future',
-  });
-}
-
-/** The body of `POST /segments`. */
+/** The body of `POST /segments`. `getNow` returns epoch milliseconds. */
 export function createSegmentListSchema(getNow: () => number): z.ZodType<Segment[], Segment[]> {
-  return z.array(createSegmentSchema(getNow)).min(1).max(MAX_SEGMENT_COUNT);
+  return z
+    .array(segmentSchema)
+    .min(1)
+    .max(MAX_SEGMENT_COUNT)
+    .superRefine((segments, context) => {
+      // Comparing ISO times as strings saves parsing each of them.
+      const nextHour = new Date(getNow() + HOUR_MS).toISOString().slice(0, 'YYYY-MM-DDThh'.length);
+      const index = segments.findIndex(({ hourBucket }) => hourBucket >= nextHour);
+      if (index !== -1) {
+        const path = [index, 'hourBucket'];
+        context.addIssue({ code: 'custom', path, message: 'must not lie in the future' });
+      }
+    });
 }
 
 export const surveyQuestionSchema = z.object({

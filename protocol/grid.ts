@@ -18,10 +18,9 @@ export interface GridPoint {
 /** The area of use that the EPSG registry gives for the projection, in degrees. */
 const GRID_AREA = { south: 24.6, north: 84.73, west: -35.58, east: 44.83 };
 
-/** A rectangle within `GRID_AREA` that holds most of Europe, in grid metres. */
-export const INNER_AREA = { south: 1_300_000, north: 5_000_000, west: 2_500_000, east: 5_800_000 };
-
 export const CELL_ID_PATTERN = /^CRS3035RES100mN([1-9]\d{0,4}00)E([1-9]\d{0,4}00)$/;
+/** Northings of 1,000 to 5,000 km and eastings of 3,000 to 5,000 km all lie in `GRID_AREA`. */
+const CENTRAL_CELL_ID_PATTERN = /^CRS3035RES100mN[1-4]\d{4}00E[34]\d{4}00$/;
 
 const projection = proj4(
   '+proj=laea +lat_0=52 +lon_0=10 +x_0=4321000 +y_0=3210000 +ellps=GRS80 +units=m +no_defs',
@@ -82,16 +81,11 @@ export function getCellCorners(cellId: string): GeographicPoint[] {
   ].map(unprojectFromGrid);
 }
 
-function isInInnerArea({ eastingM, northingM }: GridPoint): boolean {
-  const { south, north, west, east } = INNER_AREA;
-  return northingM >= south && northingM < north && eastingM >= west && eastingM < east;
-}
-
-/** Only a cell outside `INNER_AREA` needs the costly projection. */
+/** A central cell skips the costly projection. */
 export function isValidCellId(cellId: string): boolean {
   return (
-    CELL_ID_PATTERN.test(cellId) &&
-    (isInInnerArea(parseCellId(cellId)) || isInGridArea(getCellCenter(cellId)))
+    CENTRAL_CELL_ID_PATTERN.test(cellId) ||
+    (CELL_ID_PATTERN.test(cellId) && isInGridArea(getCellCenter(cellId)))
   );
 }
 

@@ -1,4 +1,4 @@
-import { createSegmentSchema, type Segment } from '../../../protocol/backend';
+import { createSegmentListSchema, type Segment } from '../../../protocol/backend';
 import type { SqlExecutor } from '../../database/database';
 import { listEvents } from '../../database/events';
 import { markRideQueued, selectRideIdsToQueue } from '../../database/queuedRides';
@@ -16,7 +16,7 @@ export interface RideQueuer {
 }
 
 export function createRideQueuer({ database, platform, settings }: ServiceContext): RideQueuer {
-  const segmentSchema = createSegmentSchema(() => platform.clock.now());
+  const segmentListSchema = createSegmentListSchema(() => platform.clock.now());
 
   async function buildRideSegments(transaction: SqlExecutor, rideId: string): Promise<Segment[]> {
     const events = (await listEvents(transaction, rideId)).filter(({ isExcluded }) => !isExcluded);
@@ -25,7 +25,7 @@ export function createRideQueuer({ database, platform, settings }: ServiceContex
     }
     const route = await getRoutePoints(transaction, rideId);
     return buildHazardSegments({ route, events }).filter(
-      (segment) => segmentSchema.safeParse(segment).success,
+      (segment) => segmentListSchema.safeParse([segment]).success,
     );
   }
 
