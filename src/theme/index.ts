@@ -1,6 +1,5 @@
 export const colors = {
   primary: '#2F59D6',
-  primaryPressed: '#2447B0',
   primaryTint: '#E9EFFF',
   primaryOnNavy: '#8FA9F8',
   primaryPale: '#C7D6FE',
@@ -17,7 +16,6 @@ export const colors = {
   border: '#DCE3EF',
   borderStrong: '#C2CBDA',
   controlOutline: '#8894A8',
-  scrim: 'rgba(23, 32, 51, 0.72)',
   transparent: 'transparent',
 
   text: '#172033',
