@@ -105,3 +105,5 @@ export type Tone = keyof typeof tones;
 
 /** From this system font scale on, side-by-side layouts stack. */
 export const LARGE_FONT_SCALE = 1.4;
+
+export const DISABLED_OPACITY = 0.45;

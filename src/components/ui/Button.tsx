@@ -42,6 +42,7 @@ export function Button({
       aria-label={accessibilityLabel}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
+      isDimmed={isDisabled && !isBusy}
       onPress={() => onPress()}
       style={[
         styles.button,

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { sizes, spacing, type Tone } from '../../theme';
+import { DISABLED_OPACITY, sizes, spacing, type Tone } from '../../theme';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Column, Row } from './Layout';
@@ -44,11 +44,15 @@ export function ListItem({
   ...accessibilityProps
 }: ListItemProps): ReactElement {
   const hasChevron = onPress !== undefined && !isDestructive && trailing === undefined;
+  // The subtitle of a disabled item says why, so it keeps its contrast.
+  const dimming = isDisabled ? styles.dimmed : undefined;
+  const badge =
+    leading ?? (icon && <IconBadge icon={icon} tone={isDestructive ? 'danger' : tone} />);
   const content = (
     <>
-      {leading ?? (icon && <IconBadge icon={icon} tone={isDestructive ? 'danger' : tone} />)}
+      {badge && <View style={dimming}>{badge}</View>}
       <Column isFlexible gap="xxs">
-        <Row canWrap justify="space-between" style={styles.titleLine}>
+        <Row canWrap justify="space-between" style={[styles.titleLine, dimming]}>
           <Typography color={isDestructive ? 'danger' : 'text'}>{title}</Typography>
           {value !== undefined && (
             <Typography variant="label" color="textMuted">
@@ -63,7 +67,7 @@ export function ListItem({
         )}
         {children}
       </Column>
-      {trailing}
+      {isDisabled && trailing ? <View style={dimming}>{trailing}</View> : trailing}
       {hasChevron && <Icon name="chevron-forward" color="textMuted" />}
     </>
   );
@@ -75,6 +79,7 @@ export function ListItem({
       aria-label={[title, subtitle, value].filter(Boolean).join(', ')}
       {...accessibilityProps}
       disabled={isDisabled}
+      isDimmed={false}
       onPress={() => onPress()}
       style={styles.item}
     >
@@ -91,5 +96,6 @@ const styles = StyleSheet.create({
     minHeight: sizes.listItem,
     paddingVertical: spacing.md,
   },
+  dimmed: { opacity: DISABLED_OPACITY },
   titleLine: { columnGap: spacing.md },
 });
