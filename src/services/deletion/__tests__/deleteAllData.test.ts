@@ -15,6 +15,7 @@ import {
 /** A phone with a ride, exported evidence, a survey draft and an upload that awaits its retry. */
 async function createFilledApp() {
   const platform = createTestPlatform();
+  setClockAfterRide(platform);
   const backend = attachFakeBackend(platform);
   backend.surveys = [TEST_SURVEY];
   const services = await createTestServices(platform);

@@ -3,7 +3,13 @@ import { CLIP_BYTES } from '../../../../test/rideFixtures';
 import { pairSimulatedUnit } from '../../../../test/simulatedUnit';
 import { countPendingSegments } from '../../../database/segments';
 import { setUpSync } from '../../sync/__tests__/syncHarness';
-import { countRows, killAndRelaunch, listFiles, seedIncident } from './deletionFixtures';
+import {
+  countRows,
+  killAndRelaunch,
+  listFiles,
+  seedIncident,
+  setClockAfterRide,
+} from './deletionFixtures';
 
 it.each(['rides', 'routes', 'events', 'clips'])("deletes only that ride's %s", async (table) => {
   const services = await createTestServices();
@@ -23,6 +29,7 @@ it("removes only that ride's clip files", async () => {
 
 it("removes the ride's queued segments", async () => {
   const services = await createTestServices();
+  setClockAfterRide(services.platform);
   const { rideId } = await seedIncident(services);
   await services.settings.updateSettings({ consent: { shareStats: true } });
   await services.sharing.updateQueue();

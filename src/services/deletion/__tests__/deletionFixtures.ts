@@ -1,5 +1,11 @@
 import { createTestServices } from '../../../../test/createTestServices';
-import { buildClip, completeClips, seedRide } from '../../../../test/rideFixtures';
+import { buildClip, completeClips, RIDE_START, seedRide } from '../../../../test/rideFixtures';
+import { DAY_MS } from '../../../domain/instant';
+
+/** A ride in the future is not shared, so tests of the queue do not use the machine's date. */
+export function setClockAfterRide(platform) {
+  platform.clock.now = () => RIDE_START + DAY_MS;
+}
 
 /** Imports a ride with one close overtake, whose clip is ready unless `isClipReady` is false. */
 export async function seedIncident(services, { isClipReady = true, ...rideOptions } = {}) {
