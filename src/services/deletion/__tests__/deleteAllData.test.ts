@@ -10,6 +10,7 @@ import {
   listFiles,
   rejectWhileClipsExist,
   seedIncident,
+  setClockAfterRide,
 } from './deletionFixtures';
 
 /** A phone with a ride, exported evidence, a survey draft and an upload that awaits its retry. */
