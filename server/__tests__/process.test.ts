@@ -28,7 +28,7 @@ async function startServer(environment = {}) {
   return server;
 }
 
-function upload(server, key) {
+function uploadSegments(server, key) {
   return fetch(`${server.url}/segments`, {
     method: 'POST',
     headers: { 'Content-Type': 'application/json', 'Idempotency-Key': key },
@@ -63,7 +63,7 @@ describe('server process', { timeout: 120_000 }, () => {
 
   it('shares idempotency keys between two replicas that start on an empty database', async () => {
     const replicas = await Promise.all([startServer(), startServer()]);
-    const responses = await Promise.all(replicas.map((replica) => upload(replica, 'key')));
+    const responses = await Promise.all(replicas.map((replica) => uploadSegments(replica, 'key')));
     assert.deepEqual(
       responses.map(({ status }) => status),
       [204, 204],
@@ -87,7 +87,7 @@ describe('server process', { timeout: 120_000 }, () => {
     const server = await startServer();
     const lockHolder = await connectClient(database.url);
     await lockHolder.query('BEGIN; LOCK TABLE hazard_totals');
-    const pendingResponse = upload(server, 'key');
+    const pendingResponse = uploadSegments(server, 'key');
     await waitUntil(async () => {
       const waitingLocks = await database.query(
         `SELECT FROM pg_locks WHERE NOT granted AND relation = 'hazard_totals'::regclass`,

@@ -43,7 +43,7 @@ async function runInTransaction<Result>(
   }
 }
 
-async function migrate(connection: SqlDatabase): Promise<void> {
+async function applyMigrations(connection: SqlDatabase): Promise<void> {
   const [row] = await connection.getAllAsync<{ user_version: number }>('PRAGMA user_version', []);
   const version = row?.user_version ?? 0;
   if (version > MIGRATIONS.length) {
@@ -86,7 +86,7 @@ export async function openDatabase(connect: () => Promise<SqlDatabase>): Promise
     await connection.execAsync(
       'PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON',
     );
-    await migrate(connection);
+    await applyMigrations(connection);
     return createDatabase(connection);
   } catch (cause) {
     await connection?.closeAsync().catch(() => undefined);

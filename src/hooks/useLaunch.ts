@@ -10,7 +10,7 @@ export type LaunchState =
   | { status: 'ready'; services: Services }
   | { status: 'failed'; error: unknown };
 
-async function launch(platform: Platform, i18n: I18n): Promise<LaunchState> {
+async function launchServices(platform: Platform, i18n: I18n): Promise<LaunchState> {
   try {
     await platform.system.loadFonts();
     const services = await createServices(platform, i18n);
@@ -30,7 +30,7 @@ export function useLaunch(
   const [attemptCount, setAttemptCount] = useState(1);
 
   useEffect(() => {
-    const result = launch(platform, i18n);
+    const result = launchServices(platform, i18n);
     void result.then(setState);
     return () => {
       void result.then(async (launched) => {

@@ -39,7 +39,7 @@ function easeBetween(timeS: number, startS: number, endS: number): number {
 }
 
 /** Equals `timeS` until `startS`, and then slows down evenly to a stop within `durationS`. */
-function decelerate(timeS: number, startS: number, durationS: number): number {
+function calculateDeceleratedTimeS(timeS: number, startS: number, durationS: number): number {
   const brakingS = Math.min(durationS, Math.max(0, timeS - startS));
   return Math.min(timeS, startS) + brakingS - brakingS ** 2 / (2 * durationS);
 }
@@ -56,7 +56,12 @@ function createOvertakeScene(model: VehicleModel, gapM: number, startM: number):
       x: 0.3 + offsetM,
       z: 2.3 * model.width + (EVENT_OFFSET_S - timeS) * 3.4,
     };
-    const follower = { ...CAR, color: '#b5483f', x: 0.3, z: 62 - 3.6 * decelerate(timeS, 12, 3) };
+    const follower = {
+      ...CAR,
+      color: '#b5483f',
+      x: 0.3,
+      z: 62 - 3.6 * calculateDeceleratedTimeS(timeS, 12, 3),
+    };
     return {
       travelledM: startM + timeS * RIDER_SPEED_MPS,
       cameraHeightM: CAMERA_HEIGHT_M,
@@ -71,8 +76,8 @@ function getFallShot(timeS: number): Shot {
   const wobble = easeBetween(timeS, 6, 7.4) * (1 - fallProgress) * 7 * Math.sin(timeS * 11);
   const sinceImpactS = Math.max(0, timeS - EVENT_OFFSET_S - 0.7);
   const bounce = 6 * Math.exp(-4 * sinceImpactS) * Math.sin(sinceImpactS * 20);
-  const travelledM = RIDER_SPEED_MPS * decelerate(timeS, EVENT_OFFSET_S - 0.2, 1.4);
-  const followerM = 6 * decelerate(timeS, EVENT_OFFSET_S + 0.4, 3);
+  const travelledM = RIDER_SPEED_MPS * calculateDeceleratedTimeS(timeS, EVENT_OFFSET_S - 0.2, 1.4);
+  const followerM = 6 * calculateDeceleratedTimeS(timeS, EVENT_OFFSET_S + 0.4, 3);
   const areIndicatorsOn = timeS > 11 && timeS % 0.8 < 0.4;
   return {
     travelledM: 900 + travelledM,

@@ -10,7 +10,7 @@ import { getErrorKind } from '../../lib/errors';
 import { ErrorNotice } from '../ErrorNotice';
 import { getErrorPresentation } from '../errorPresentation';
 import { LabeledProgress } from '../progress/LabeledProgress';
-import { Button, Column, ListGroup, ListItem, Sheet } from '../ui';
+import { Button, Column, ListGroup, ListItem, Sheet, type SheetVisibilityProps } from '../ui';
 import { ReportDetailsItem } from './ReportDetailsItem';
 import { ReportLanguagePicker } from './ReportLanguagePicker';
 
@@ -32,10 +32,8 @@ function ExportProgressView({ progress, reset }: EvidenceExport): ReactElement {
   );
 }
 
-interface ExportSheetProps {
+interface ExportSheetProps extends SheetVisibilityProps {
   evidencePackage: EvidencePackage;
-  isOpen: boolean;
-  onClose: () => void;
 }
 
 export function ExportSheet({ evidencePackage, isOpen, onClose }: ExportSheetProps): ReactElement {

@@ -14,10 +14,13 @@ import { colors, motion, radii, sizes, spacing } from '../../theme';
 import { useSheetRegistration } from './SheetHost';
 import { Typography } from './Typography';
 
-export interface SheetProps {
+export interface SheetVisibilityProps {
   isOpen: boolean;
   /** Called when the rider dismisses the sheet. It must set `isOpen` to false. */
   onClose: () => void;
+}
+
+export interface SheetProps extends SheetVisibilityProps {
   title: string;
   message?: string;
   /** False while work is running or typed text would be lost. */

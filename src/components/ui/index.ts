@@ -19,7 +19,7 @@ export { Pill } from './Pill';
 export { ProgressBar } from './ProgressBar';
 export { Screen, useContentPadding } from './Screen';
 export { Section } from './Section';
-export { Sheet } from './Sheet';
+export { Sheet, type SheetVisibilityProps } from './Sheet';
 export { SheetHost } from './SheetHost';
 export { Skeleton, SkeletonCards } from './Skeleton';
 export { StatStrip } from './StatStrip';

@@ -2,7 +2,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LabeledProgress } from '../../components/progress/LabeledProgress';
-import { ConfirmationSheet, TextField, Typography } from '../../components/ui';
+import {
+  ConfirmationSheet,
+  TextField,
+  Typography,
+  type SheetVisibilityProps,
+} from '../../components/ui';
 import { useDeleteAllData } from '../../hooks/useDeletion';
 import { useHeldEvidencePackages } from '../../hooks/useEvidence';
 import { useToasts } from '../../hooks/useToasts';
@@ -10,13 +15,7 @@ import { HeldPackageChoices } from './HeldPackageChoices';
 
 const CONFIRMATION_WORD = 'DELETE';
 
-export function DeleteAllSheet({
-  isOpen,
-  onClose,
-}: {
-  isOpen: boolean;
-  onClose: () => void;
-}): ReactElement {
+export function DeleteAllSheet({ isOpen, onClose }: SheetVisibilityProps): ReactElement {
   const { t } = useTranslation();
   const { showSuccess } = useToasts();
   const deleteAllData = useDeleteAllData();

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmationSheet, Notice } from '../../components/ui';
+import { ConfirmationSheet, Notice, type SheetVisibilityProps } from '../../components/ui';
 import { useDeleteRide, useWaitingPackageCount } from '../../hooks/useDeletion';
 import { useToasts } from '../../hooks/useToasts';
 
-interface DeleteRideSheetProps {
+interface DeleteRideSheetProps extends SheetVisibilityProps {
   rideId: string;
-  isOpen: boolean;
-  onClose: () => void;
   onDeleted: () => void;
 }
 

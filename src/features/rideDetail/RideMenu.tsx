@@ -1,11 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ListGroup, ListItem, Sheet } from '../../components/ui';
+import { ListGroup, ListItem, Sheet, type SheetVisibilityProps } from '../../components/ui';
 
-interface RideMenuProps {
-  isOpen: boolean;
-  onClose: () => void;
+interface RideMenuProps extends SheetVisibilityProps {
   onExport: () => void;
   onDelete: () => void;
 }

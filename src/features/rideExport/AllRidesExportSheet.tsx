@@ -1,19 +1,20 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button, ListGroup, ListItem, Notice } from '../../components/ui';
+import {
+  Button,
+  ListGroup,
+  ListItem,
+  Notice,
+  type SheetVisibilityProps,
+} from '../../components/ui';
 import { useExportAllRides } from '../../hooks/useRideExport';
 import { useRideCount } from '../../hooks/useRides';
 import { ExportActions } from './ExportActions';
 import { ExportProgress } from './ExportProgress';
 import { ExportSheet } from './ExportSheet';
 
-interface AllRidesExportSheetProps {
-  isOpen: boolean;
-  onClose: () => void;
-}
-
-export function AllRidesExportSheet({ isOpen, onClose }: AllRidesExportSheetProps): ReactElement {
+export function AllRidesExportSheet({ isOpen, onClose }: SheetVisibilityProps): ReactElement {
   const { t } = useTranslation();
   const mutation = useExportAllRides(onClose);
   const hasNoRides = useRideCount().data === 0;

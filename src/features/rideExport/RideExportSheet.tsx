@@ -1,15 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Notice } from '../../components/ui';
+import { Notice, type SheetVisibilityProps } from '../../components/ui';
 import { useExportRide } from '../../hooks/useRideExport';
 import { ExportActions } from './ExportActions';
 import { ExportSheet } from './ExportSheet';
 
-interface RideExportSheetProps {
+interface RideExportSheetProps extends SheetVisibilityProps {
   rideId: string;
-  isOpen: boolean;
-  onClose: () => void;
 }
 
 export function RideExportSheet({ rideId, isOpen, onClose }: RideExportSheetProps): ReactElement {

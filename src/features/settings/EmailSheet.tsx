@@ -2,19 +2,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmailField } from '../../components/EmailField';
-import { ConfirmationSheet } from '../../components/ui';
+import { ConfirmationSheet, type SheetVisibilityProps } from '../../components/ui';
 import { useEmailDraft } from '../../hooks/useEmailDraft';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 import { useToasts } from '../../hooks/useToasts';
 
 /** The draft outlives the sheet, so a dismissal by accident loses no text. */
-export function EmailSheet({
-  isOpen,
-  onClose,
-}: {
-  isOpen: boolean;
-  onClose: () => void;
-}): ReactElement {
+export function EmailSheet({ isOpen, onClose }: SheetVisibilityProps): ReactElement {
   const { t } = useTranslation();
   const { showSuccess } = useToasts();
   const draft = useEmailDraft(useSettings().consent.email);

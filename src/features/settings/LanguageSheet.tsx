@@ -1,18 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { ChoiceItem, ListGroup, Sheet } from '../../components/ui';
+import { ChoiceItem, ListGroup, Sheet, type SheetVisibilityProps } from '../../components/ui';
 import { useSettings, useUpdateSettings } from '../../hooks/useSettings';
 
 const LANGUAGE_SETTINGS = ['system', 'en', 'de'] as const;
 
-export function LanguageSheet({
-  isOpen,
-  onClose,
-}: {
-  isOpen: boolean;
-  onClose: () => void;
-}): ReactElement {
+export function LanguageSheet({ isOpen, onClose }: SheetVisibilityProps): ReactElement {
   const { t } = useTranslation();
   const settings = useSettings();
   const updateSettings = useUpdateSettings();

@@ -59,7 +59,7 @@ export async function sendUnitRequest(
 ): Promise<UnitResponse> {
   const requestController = new AbortController();
 
-  async function transfer(restartTimer: () => void): Promise<UnitResponse> {
+  async function fetchResponse(restartTimer: () => void): Promise<UnitResponse> {
     const response = await fetch(url, {
       headers: { ...COMMON_HEADERS, ...headers },
       redirect: 'error',
@@ -77,7 +77,7 @@ export async function sendUnitRequest(
 
   try {
     const response = await runWithTimeout(
-      (restartTimer) => runUntilAborted(() => transfer(restartTimer), signal),
+      (restartTimer) => runUntilAborted(() => fetchResponse(restartTimer), signal),
       stallTimeoutMs,
       'timeout',
     );

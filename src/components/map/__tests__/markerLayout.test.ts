@@ -16,7 +16,7 @@ function buildMarker(x: number, y: number, overrides = {}) {
   return { ...position, id: `${x},${y}`, kind: 'close_overtake', label: '120', ...overrides };
 }
 
-function place(markers, controlBoxes = []) {
+function layOutTestMarkers(markers, controlBoxes = []) {
   return placeMarkers(projectMarkers(markers), CAMERA, VIEWPORT, controlBoxes);
 }
 
@@ -27,44 +27,50 @@ function hasOverlap(boxes) {
 }
 
 it('leaves out a marker outside the viewport', () => {
-  expect(place([buildMarker(400, 100)])).toEqual([]);
+  expect(layOutTestMarkers([buildMarker(400, 100)])).toEqual([]);
 });
 
 it('shows a fall instead of an overtake at the same place', () => {
-  const placed = place([buildMarker(100, 100), buildMarker(101, 100, { kind: 'fall' })]);
+  const placed = layOutTestMarkers([
+    buildMarker(100, 100),
+    buildMarker(101, 100, { kind: 'fall' }),
+  ]);
   expect(placed.map(({ marker }) => marker.kind)).toEqual(['fall']);
 });
 
 it('gives a lone marker a full touch target', () => {
-  expect(place([buildMarker(100, 100)])[0].target).toMatchObject({ width: 48, height: 48 });
+  expect(layOutTestMarkers([buildMarker(100, 100)])[0].target).toMatchObject({
+    width: 48,
+    height: 48,
+  });
 });
 
 it('moves the second of two colliding labels below its marker', () => {
-  const [first, second] = place([buildMarker(100, 100), buildMarker(120, 100)]);
+  const [first, second] = layOutTestMarkers([buildMarker(100, 100), buildMarker(120, 100)]);
   expect(first.labelBox.top).toBeLessThan(100);
   expect(second.labelBox.top).toBeGreaterThan(100);
 });
 
 it('labels the most important marker even between two others', () => {
-  const [first] = place([100, 80, 120].map((y) => buildMarker(100, y)));
+  const [first] = layOutTestMarkers([100, 80, 120].map((y) => buildMarker(100, y)));
   expect(first.labelBox).not.toBeNull();
 });
 
 it('drops a label that would lie under a control', () => {
   const control = { left: 90, top: 0, width: 48, height: 300 };
-  expect(place([buildMarker(80, 100)], [control])[0].labelBox).toBeNull();
+  expect(layOutTestMarkers([buildMarker(80, 100)], [control])[0].labelBox).toBeNull();
 });
 
 it('places a bounded number of 5,000 markers', () => {
   const markers = Array.from({ length: 5000 }, (_, index) => buildMarker(index % 300, index / 17));
-  expect(place(markers)).toHaveLength(MAX_PLACED_MARKER_COUNT);
+  expect(layOutTestMarkers(markers)).toHaveLength(MAX_PLACED_MARKER_COUNT);
 });
 
 it('never lets two labels overlap', () => {
   const points = fc.array(fc.tuple(fc.nat(300), fc.nat(300)), { minLength: 10, maxLength: 80 });
   fc.assert(
     fc.property(points, (coordinates) => {
-      const placed = place(coordinates.map(([x, y]) => buildMarker(x, y)));
+      const placed = layOutTestMarkers(coordinates.map(([x, y]) => buildMarker(x, y)));
       expect(hasOverlap(placed.flatMap(({ labelBox }) => labelBox ?? []))).toBe(false);
     }),
     { seed: 7 },
